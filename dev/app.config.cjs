@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('@tuckreel/frontend/app.config.cjs'),
+  platforms: ['android', 'ios', 'web'],
+};

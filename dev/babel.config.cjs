@@ -1,0 +1,1 @@
+module.exports = require('@tuckreel/frontend/babel.config.cjs');

@@ -1,0 +1,1 @@
+module.exports = require('@tuckreel/frontend/tailwind.config.cjs');
