@@ -1,3 +1,8 @@
-const { version } = require('./package.json');
+const createAppConfig = require('./createAppConfig.cjs');
 
-module.exports = { name: 'Tuckreel', slug: 'tuckreel', scheme: 'tuckreel', version };
+module.exports = createAppConfig({
+  name: 'Tuckreel',
+  scheme: 'tuckreel',
+  applicationId: 'com.tuckreel.app',
+  assetDirectory: './assets',
+});
