@@ -1,0 +1,38 @@
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { handleError, handleNotFound } from './errorHandler.js';
+import { healthRoutes } from './health.js';
+import { createLoggerOptions, logResponse } from './logging.js';
+import { rateLimitOptions } from './rateLimit.js';
+
+/** Time allowed to receive a request, sized for a backup upload on a slow connection. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
+/**
+ * Builds the API without listening. The caller owns, and closes, everything that it passes in.
+ *
+ * @param {object} dependencies
+ * @param {object} dependencies.config From `loadConfig`.
+ * @param {object} dependencies.pool From `createPool`.
+ * @param {{ write(line: string): void }} [dependencies.logStream] Defaults to standard output.
+ * @returns {import('fastify').FastifyInstance}
+ */
+export function buildApp({ config, pool, logStream }) {
+  const app = Fastify({
+    logger: createLoggerOptions({ level: config.LOG_LEVEL, stream: logStream }),
+    logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleNotFound);
+  app.addHook('onResponse', logResponse);
+
+  app.register(rateLimit, rateLimitOptions);
+  app.register(healthRoutes, { pool });
+  return app;
+}

@@ -1,0 +1,44 @@
+import ipaddr from 'ipaddr.js';
+import { z } from 'zod';
+
+const addressRangeSchema = z
+  .string()
+  .trim()
+  .refine((text) => ipaddr.isValid(text) || ipaddr.isValidCIDR(text), {
+    error: 'must be a comma-separated list of IP addresses or CIDR ranges',
+  });
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string({ error: 'is required, for example postgres://user:password@host:5432/tuckreel' })
+    .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres:// or postgresql://' }),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  TRUST_PROXY: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(addressRangeSchema))
+    .optional(),
+  METADATA_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+});
+
+export class ConfigError extends Error {}
+
+/**
+ * Validates the environment and applies defaults. A blank variable counts as unset.
+ *
+ * @param {Record<string, string | undefined>} environment
+ * @returns {object} The settings, keyed by variable name.
+ * @throws {ConfigError} Names every invalid variable, without its value.
+ */
+export function loadConfig(environment) {
+  const entries = Object.entries(environment)
+    .map(([name, value]) => [name, String(value ?? '').trim()])
+    .filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(entries));
+  if (result.success) return result.data;
+
+  const lines = result.error.issues.map((issue) => `  ${issue.path[0]}: ${issue.message}`);
+  throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+}

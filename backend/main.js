@@ -1,0 +1,33 @@
+import closeWithGrace from 'close-with-grace';
+
+import { buildApp } from './app.js';
+import { loadConfig } from './config.js';
+import { runMigrations } from './database/migrate.js';
+import { createPool } from './database/pool.js';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+async function startServer() {
+  const config = loadConfig(process.env);
+  await runMigrations({ databaseUrl: config.DATABASE_URL }).catch((error) => {
+    throw new Error(`Cannot migrate the database at DATABASE_URL: ${error.message || error.code}`);
+  });
+
+  const pool = createPool({ databaseUrl: config.DATABASE_URL });
+  const app = buildApp({ config, pool });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {
+    if (err) app.log.error({ err }, 'shutting down after an uncaught error');
+    else app.log.info({ signal }, 'shutting down');
+    await app.close();
+    await pool.end();
+  });
+  await app.listen({ host: config.HOST, port: config.PORT });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}
