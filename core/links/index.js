@@ -1,0 +1,4 @@
+export { findUnsupportedScheme } from './findUnsupportedScheme.js';
+export { getFallbackTitle } from './getFallbackTitle.js';
+export { isShortLink } from './isShortLink.js';
+export { MAX_URL_LENGTH, readSharedLink, readTypedLink } from './readLink.js';

@@ -1,0 +1,62 @@
+const OPENING_BRACKETS = '([{';
+const CLOSING_BRACKETS = ')]}';
+const TRAILING_PUNCTUATION = `.,;:!?'*|\\^${OPENING_BRACKETS}`;
+const EMPHASIS_MARKS = ['_', '~'];
+
+const TERMINATOR_RANGES = [
+  '\\x00-\\x20<>"`\\x7f-\\xbf', // Controls, spaces, markup, Latin-1 punctuation
+  '\\u060c\\u061b\\u061c\\u061f\\u06d4\\u0964\\u0965', // Arabic and Indic punctuation
+  '\\u2000-\\u2bff', // Direction marks, quotation marks, dashes, arrows, symbols
+  '\\u3000-\\u3004\\u3008-\\u303f', // CJK punctuation
+  '\\ud800-\\uf8ff', // Surrogates (emoji), private use
+  '\\ufe00-\\ufe6f\\ufeff-\\uff0f\\uff1a-\\uff20\\uff3b-\\uff40\\uff5b-\\uff65', // Full-width forms
+  '\\uffe0-\\uffff', // Full-width signs, replacement characters
+];
+
+// Matches a terminator, a bracket, or the separator in a list of links.
+const BOUNDARY_PATTERN = new RegExp(`[${TERMINATOR_RANGES.join('')}()[\\]{}]|[,;|]https?://`, 'gi');
+
+/** Returns the index of the first terminator or unmatched closing bracket from `startIndex`. */
+function findTerminatorIndex(text, startIndex) {
+  let bracketDepth = 0;
+  BOUNDARY_PATTERN.lastIndex = startIndex;
+  for (let match = BOUNDARY_PATTERN.exec(text); match; match = BOUNDARY_PATTERN.exec(text)) {
+    if (OPENING_BRACKETS.includes(match[0])) bracketDepth += 1;
+    else if (CLOSING_BRACKETS.includes(match[0]) && bracketDepth > 0) bracketDepth -= 1;
+    else return match.index;
+  }
+  return text.length;
+}
+
+/** Returns the exclusive end index of the link at `startIndex`, without sentence punctuation. */
+export function findLinkEndIndex(text, startIndex) {
+  let endIndex = findTerminatorIndex(text, startIndex);
+  while (TRAILING_PUNCTUATION.includes(text[endIndex - 1])) endIndex -= 1;
+
+  // An id can end in `_`, so an emphasis mark is dropped only when it also precedes the link.
+  const lastCharacter = text[endIndex - 1];
+  const isEmphasized =
+    EMPHASIS_MARKS.includes(lastCharacter) && text[startIndex - 1] === lastCharacter;
+  return isEmphasized ? endIndex - 1 : endIndex;
+}
+
+function percentEncode(character) {
+  return `%${character.charCodeAt(0).toString(16).toUpperCase()}`;
+}
+
+/**
+ * Returns a spelling of the serialized URL `href` that `findLinkEndIndex` reads whole. Removing a
+ * tracker or a wrapper can leave a URL that ends in punctuation or has an unmatched bracket.
+ */
+export function escapeLinkBoundaries(href) {
+  const hasTerminator = findTerminatorIndex(href, 0) < href.length;
+  const pathIndex = href.indexOf('/', 'https://'.length);
+  const escapedHref = hasTerminator
+    ? href.slice(0, pathIndex) +
+      href.slice(pathIndex).replace(/[`()[\]{}]|[,;|](?=https?:)/gi, percentEncode)
+    : href;
+  const lastCharacter = escapedHref.slice(-1);
+  return TRAILING_PUNCTUATION.includes(lastCharacter)
+    ? escapedHref.slice(0, -1) + percentEncode(lastCharacter)
+    : escapedHref;
+}

@@ -1,0 +1,88 @@
+import { getUntrackedQuery } from './support/trackingParameters.js';
+import { buildUrl, findCapture, getHostname, getParameter, getPath } from './support/urls.js';
+
+const ORIGIN = 'https://x.com';
+const TRACKING_PARAMETERS = ['s', 't', 'lang', 'src', 'mx', 'cxt'];
+
+const POST_PATTERNS = [
+  /^(?:\/i\/web|\/@?\w+)?\/status(?:es)?\/(\d+)(?!\w)/i,
+  /^\/i\/videos(?:\/tweet)?\/(\d+)$/,
+];
+const WRAPPER_PATH_PATTERN = /^\/(?:login|i\/flow\/login|safety\/unsafe_link_warning)$/;
+
+// `NAME on X: "TEXT" / X` or `NAME (@handle) on X`, with the preposition in any language.
+const TITLE_PATTERN =
+  /^(.+?)(?: \(@\w+\))? \S{1,4} (?:X|Twitter)(?: ?: ["“„«](.*)["”“»])?(?: \/ (?:X|Twitter))?$/;
+const ATTACHMENT_LINK_PATTERN =
+  /(?:https?:\/\/t\.co|(?:https?:\/\/)?pic\.(?:twitter|x)\.com)\/\w+/g;
+
+function findPostId(url) {
+  const path = getPath(url) || url.hash.replace(/^#!/, '');
+  if (/^\/embed\/(?:Tweet|index)\.html$/.test(path))
+    return findCapture(getParameter(url, 'id'), /^(\d+)$/);
+  return findCapture(path, ...POST_PATTERNS);
+}
+
+/** @type {import('./registry.js').Platform} */
+export const x = {
+  id: 'x',
+  name: 'X',
+  domains: ['x.com', 'twitter.com'],
+  mirrorDomains: [
+    'fxtwitter.com',
+    'vxtwitter.com',
+    'fixupx.com',
+    'fixvx.com',
+    'twittpr.com',
+    'xcancel.com',
+    'nitter.net',
+  ],
+  contentSubdomainPattern: /^(?:www|m|mobile|pic|platform)$/,
+  interstitialPathPattern: /^\/(?:i\/flow|account|x\/migrate)(?:\/|$)/,
+  interstitialTitlePattern:
+    /^(?:X|Twitter)(?:$|\. )|^(?:Post|Profile|Log in to \w+) \/ (?:X|Twitter)$/,
+  placeholderImagePattern: /\/\/abs\.twimg\.com\//,
+
+  getRedirectTarget(url) {
+    return WRAPPER_PATH_PATTERN.test(getPath(url))
+      ? getParameter(url, 'redirect_after_login', 'unsafe_link')
+      : null;
+  },
+
+  identifyResource(url) {
+    const id = findPostId(url);
+    if (id) return { type: 'video', id, canonicalUrl: `${ORIGIN}/i/status/${id}` };
+
+    const path = getPath(url);
+    const isSingleSegment = /^\/\w+$/.test(path);
+    if (isSingleSegment && getHostname(url).startsWith('pic.')) {
+      return { type: 'short-link', canonicalUrl: `https://pic.x.com${path}` };
+    }
+    const pagePath = isSingleSegment ? path.toLowerCase() : path || '/';
+    return {
+      type: 'page',
+      canonicalUrl: ORIGIN + pagePath + getUntrackedQuery(url, TRACKING_PARAMETERS),
+    };
+  },
+
+  getOembedUrl({ type, canonicalUrl }) {
+    return type === 'video'
+      ? buildUrl('https://publish.x.com/oembed', { url: canonicalUrl })
+      : null;
+  },
+
+  getOembedTitle({ quotedText }) {
+    return quotedText.replace(ATTACHMENT_LINK_PATTERN, '');
+  },
+
+  getEmbed({ id }) {
+    const src = buildUrl('https://platform.twitter.com/embed/Tweet.html', { id, dnt: 'true' });
+    return { src, isVertical: false };
+  },
+
+  parsePageTitle({ title, description }) {
+    const match = TITLE_PATTERN.exec(title);
+    const text = match ? (match[2] ?? description) : title;
+    return { title: text.replace(ATTACHMENT_LINK_PATTERN, ''), authorName: match?.[1] };
+  },
+};
