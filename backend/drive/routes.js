@@ -1,6 +1,6 @@
 import {
   receiptSchema,
-  sessipreParsingSchema,
+  sessionRequestSchema,
   sessionResponseSchema,
   signInRequestSchema,
   signInResponseSchema,
@@ -81,7 +81,7 @@ export async function driveRoutes(app, { config, hooks, driveClient, signIns, se
 
   app.post(
     '/drive/session',
-    { schema: { body: sessipreParsingSchema, response: { 201: sessionResponseSchema } } },
+    { schema: { body: sessionRequestSchema, response: { 201: sessionResponseSchema } } },
     async (request, reply) => {
       const session = await sessions.createSession(request.body);
       if (!session) throw createSignInRequiredError();

@@ -1,5 +1,5 @@
 import {
-  suggestipreParsingSchema,
+  suggestionRequestSchema,
   suggestionResponseSchema,
 } from '@tuckreel/core/schemas/suggestions.js';
 
@@ -15,7 +15,7 @@ export async function suggestionRoutes(app, { hooks, modelClient }) {
     '/suggest',
     {
       preParsing: [requireModel, hooks.requirePremium],
-      schema: { body: suggestipreParsingSchema, response: { 200: suggestionResponseSchema } },
+      schema: { body: suggestionRequestSchema, response: { 200: suggestionResponseSchema } },
     },
     (request) => modelClient.suggestTags(request.body),
   );
