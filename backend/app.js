@@ -5,6 +5,8 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { handleError, handleNotFound } from './errorHandler.js';
 import { healthRoutes } from './health.js';
 import { createLoggerOptions, logResponse } from './logging.js';
+import { metadataRoutes } from './metadata/routes.js';
+import { premiumRoutes } from './premium/routes.js';
 import { rateLimitOptions } from './rateLimit.js';
 
 /** Time allowed to receive a request, sized for a backup upload on a slow connection. */
@@ -13,16 +15,18 @@ const REQUEST_TIMEOUT_MS = 300_000;
 /**
  * Builds the API without listening. The caller owns, and closes, everything that it passes in.
  *
- * @param {object} dependencies
+ * @param {object} dependencies Includes the result of `createPremiumClients`.
  * @param {object} dependencies.config From `loadConfig`.
  * @param {object} dependencies.pool From `createPool`.
+ * @param {Function} dependencies.sendRequest From `createHttpClient`.
  * @param {{ write(line: string): void }} [dependencies.logStream] Defaults to standard output.
  * @returns {import('fastify').FastifyInstance}
  */
-export function buildApp({ config, pool, logStream }) {
+export function buildApp({ config, pool, sendRequest, logStream, ...premiumClients }) {
   const app = Fastify({
     logger: createLoggerOptions({ level: config.LOG_LEVEL, stream: logStream }),
     logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: handleError,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,
   });
@@ -34,5 +38,7 @@ export function buildApp({ config, pool, logStream }) {
 
   app.register(rateLimit, rateLimitOptions);
   app.register(healthRoutes, { pool });
+  app.register(metadataRoutes, { config, sendRequest });
+  app.register(premiumRoutes, { config, pool, ...premiumClients });
   return app;
 }

@@ -1,14 +1,12 @@
-import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
-const addressRangeSchema = z
-  .string()
-  .trim()
-  .refine((text) => ipaddr.isValid(text) || ipaddr.isValidCIDR(text), {
-    error: 'must be a comma-separated list of IP addresses or CIDR ranges',
-  });
+import { checkPremiumSettings, premiumEnvironmentShape } from './premium/config.js';
 
-const environmentSchema = z.object({
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'must be a comma-separated list of IP addresses or CIDR ranges',
+});
+
+const serverEnvironmentShape = {
   DATABASE_URL: z
     .string({ error: 'is required, for example postgres://user:password@host:5432/tuckreel' })
     .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres:// or postgresql://' }),
@@ -17,11 +15,18 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   TRUST_PROXY: z
     .string()
-    .transform((text) => text.split(','))
+    .transform((text) => text.split(/\s*,\s*/))
     .pipe(z.array(addressRangeSchema))
     .optional(),
   METADATA_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
-});
+  // The app waits 6 seconds for the server, so a partial result must leave before then.
+  METADATA_TIMEOUT_MS: z.coerce.number().int().positive().default(5000),
+  METADATA_CACHE_TTL_SECONDS: z.coerce.number().int().nonnegative().default(300),
+};
+
+const environmentSchema = z
+  .object({ ...serverEnvironmentShape, ...premiumEnvironmentShape })
+  .superRefine(checkPremiumSettings);
 
 export class ConfigError extends Error {}
 

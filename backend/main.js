@@ -4,6 +4,8 @@ import { buildApp } from './app.js';
 import { loadConfig } from './config.js';
 import { runMigrations } from './database/migrate.js';
 import { createPool } from './database/pool.js';
+import { createHttpClient } from './metadata/httpClient.js';
+import { createPremiumClients } from './premium/clients.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -14,13 +16,19 @@ async function startServer() {
   });
 
   const pool = createPool({ databaseUrl: config.DATABASE_URL });
-  const app = buildApp({ config, pool });
+  const httpClient = createHttpClient();
+  const app = buildApp({
+    config,
+    pool,
+    sendRequest: httpClient.sendRequest,
+    ...createPremiumClients(config),
+  });
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {
     if (err) app.log.error({ err }, 'shutting down after an uncaught error');
     else app.log.info({ signal }, 'shutting down');
     await app.close();
-    await pool.end();
+    await Promise.all([httpClient.close(), pool.end()]);
   });
   await app.listen({ host: config.HOST, port: config.PORT });
 }
