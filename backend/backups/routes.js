@@ -3,13 +3,14 @@ import { backupListSchema, backupSummarySchema } from '@tuckreel/core/schemas/ba
 import { HttpError } from '../errors.js';
 import { sortNewestFirst } from './retention.js';
 import { saveBackup } from './saveBackup.js';
-import { checkBackupSize, createUploadAdmissionHook } from './uploadLimits.js';
+import { checkBackupSize, createUploadLimiter } from './uploadLimits.js';
 import { readUpload } from './uploadReader.js';
 
 const FILE_ID_PATTERN = /^[\w-]+$/;
 
 /** Relays backups between the app and the session's own drive. The server keeps no copy. */
 export async function backupRoutes(app, { hooks, driveClient }) {
+  const limitUpload = createUploadLimiter();
   const openStorage = (request) => driveClient.openBackupStorage(request.driveSession.refreshToken);
 
   app.addHook('preParsing', hooks.requireSession);
@@ -23,13 +24,12 @@ export async function backupRoutes(app, { hooks, driveClient }) {
 
   app.post(
     '/backups',
-    {
-      preParsing: [hooks.requirePremium, createUploadAdmissionHook()],
-      schema: { response: { 201: backupSummarySchema } },
-    },
+    { preParsing: hooks.requirePremium, schema: { response: { 201: backupSummarySchema } } },
     async (request, reply) => {
-      const upload = await readUpload(request.body);
-      const backup = await saveBackup(upload, { storage: openStorage(request), log: request.log });
+      const backup = await limitUpload(request, async () => {
+        const upload = await readUpload(request.body);
+        return saveBackup(upload, { storage: openStorage(request), log: request.log });
+      });
       return reply.code(201).send(backup);
     },
   );

@@ -1,5 +1,3 @@
-import { finished } from 'node:stream';
-
 import { MAX_BACKUP_BYTES } from '@tuckreel/core/schemas/backupEnvelope.js';
 
 import { HttpError } from '../errors.js';
@@ -12,25 +10,25 @@ export function checkBackupSize(byteCount) {
   throw new HttpError(413, 'backup_too_large', `A backup is limited to ${MAX_BACKUP_BYTES} bytes.`);
 }
 
-/** Returns a hook that admits an upload by its Content-Length, before any of it is read. */
-export function createUploadAdmissionHook() {
+/** Returns a function that admits an upload by its Content-Length, before any of it is read. */
+export function createUploadLimiter() {
   let reservedByteCount = 0;
 
-  return async (request, reply) => {
+  return async function limitUpload(request, processUpload) {
     const byteCount = Number(request.headers['content-length']);
-    if (!byteCount)
+    if (!byteCount) {
       throw new HttpError(411, 'invalid_request', 'A body with Content-Length is required.');
+    }
     checkBackupSize(byteCount);
     if (reservedByteCount + byteCount > MAX_BUFFERED_BYTES) {
-      throw new HttpError(
-        503,
-        'backups_unavailable',
-        'Too many uploads are in progress. Retry later.',
-      );
+      throw new HttpError(503, 'backups_unavailable', 'Too many uploads are in progress.');
     }
+
     reservedByteCount += byteCount;
-    finished(reply.raw, () => {
+    try {
+      return await processUpload();
+    } finally {
       reservedByteCount -= byteCount;
-    });
+    }
   };
 }

@@ -9,9 +9,10 @@ import { premiumControlRoutes } from './controlRoutes.js';
 import { driveRoutes } from './drive.js';
 import { googlePlayRoutes } from './googlePlay.js';
 import { modelRoutes } from './model.js';
-import { AUTHORIZATION_PATH, oauthRoutes } from './oauth.js';
+import { oauthRoutes } from './oauth.js';
 import { getPremiumEnvironment } from './settings.js';
 import { openState } from './state.js';
+import { createFakesTransport } from './transport.js';
 
 /**
  * Creates the fake Google sign-in, Drive, App Store, Google Play and model.
@@ -42,12 +43,5 @@ export async function createPremiumFakes({ appUrl, apiUrl, fakesUrl, stateDirect
     app.register(premiumControlRoutes, { state });
   }
 
-  /** Sends https://HOST/PATH to /HOST/PATH on the fakes server, so no request leaves loopback. */
-  function fetchFromFakes(url, options) {
-    const { host, pathname, search } = new URL(url);
-    return fetch(`http://127.0.0.1:${new URL(fakesUrl).port}/${host}${pathname}${search}`, options);
-  }
-
-  const oauthEndpoints = { oauth2AuthBaseUrl: `${fakesUrl}${AUTHORIZATION_PATH}` };
-  return { routes, environment, state, transport: { fetch: fetchFromFakes, oauthEndpoints } };
+  return { routes, environment, state, transport: createFakesTransport(fakesUrl) };
 }

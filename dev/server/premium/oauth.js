@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { renderConsentPage } from './consentPage.js';
 import { OAUTH_CLIENT, SERVICE_ACCOUNT_EMAIL } from './settings.js';
 import { TEST_DOMAIN, TEST_LOGIN } from './testLogin.js';
+import { AUTHORIZATION_PATH } from './transport.js';
 
-export const AUTHORIZATION_PATH = '/accounts.google.com/o/oauth2/v2/auth';
 export const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.file';
 export const SERVICE_ACCESS_TOKEN = 'dev-service-access-token';
 

@@ -110,6 +110,7 @@ export function createApiClient({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
         method: 'GET',
         url: `/backups/${encodeURIComponent(id)}`,
         responseType: 'text',
+        transformResponse: readDownloadBody,
         timeout: TRANSFER_TIMEOUT_MS,
         onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
       };
@@ -122,6 +123,12 @@ function getAuthorizationHeader({ receipt, sessionToken }) {
   if (receipt) return { Authorization: `Receipt ${receipt.store}:${receipt.token}` };
   if (sessionToken) return { Authorization: `Bearer ${sessionToken}` };
   return {};
+}
+
+/** Leaves a backup as text, parses an error body, and discards a body that is not JSON. */
+function readDownloadBody(text, headers, status) {
+  if (!headers['content-type']?.startsWith('application/json')) return null;
+  return status === 200 ? text : JSON.parse(text);
 }
 
 function exceedsBackupLimit(jsonText) {
