@@ -10,13 +10,20 @@ import { escapeLinkBoundaries, findLinkEndIndex } from './linkBoundary.js';
 
 export const MAX_URL_LENGTH = 2048;
 
-const PLATFORM_DOMAINS = PLATFORMS.flatMap(({ domains }) => domains)
+// Bounds the URL parsing for a text made of malformed links.
+const MAX_CANDIDATE_COUNT = 1000;
+const VIDEO_LINK_TYPES = ['video', 'post', 'short-link'];
+
+const DOMAIN_ALTERNATION = PLATFORMS.flatMap(({ domains, mirrorDomains = [] }) => [
+  ...domains,
+  ...mirrorDomains,
+])
   .join('|')
   .replaceAll('.', '\\.');
 // A doubled scheme, from pasting after a typed "https://", matches at the second one.
 const SCHEME_START = '(https?://)(?!https?:|[\\s/.])';
 // The lookbehind excludes mail addresses and the middle of another host, path or query.
-const SCHEMELESS_START = `(?<![\\w@/=-]|\\w\\.)(?:[a-z-]{1,10}\\.)?(?:${PLATFORM_DOMAINS})/[\\w@?#-]`;
+const SCHEMELESS_START = `(?<![\\w@/=-]|\\w\\.)(?:[a-z-]{1,10}\\.)?(?:${DOMAIN_ALTERNATION})/[\\w@?#-]`;
 const LINK_START_PATTERN = new RegExp(`${SCHEME_START}|${SCHEMELESS_START}`, 'gi');
 
 // A character that no video id or short link contains, or the start of a second link.
@@ -24,30 +31,28 @@ const ADJACENT_TEXT_PATTERN = /[^\w./?&=%#@:;+~-]|\.{2}|(?!^)https?:\/\//i;
 const LONE_ADDRESS_PATTERN =
   /^(?:[^\s./:@?#]{1,63}\.){1,10}[^\s\d./:@?#][^\s./:@?#]{1,62}(?::\d+)?(?:[/?#]\S*)?$/;
 
-function isVideoLink(link) {
-  return ['video', 'post', 'short-link'].includes(link?.type);
-}
-
 /**
- * Removes text that follows a video link without a space, as is usual in Chinese, Japanese and
+ * Removes text that follows a recognized link without a space, as is usual in Chinese, Japanese and
  * Thai. Any other link keeps it, since such text can be part of a path.
  */
 function removeAdjacentText(url) {
   const textIndex = url.search(ADJACENT_TEXT_PATTERN);
   if (textIndex === -1 || textIndex > MAX_URL_LENGTH) return url;
 
-  // A later path segment means that the text is a title slug inside the link.
-  const isSlug = /^[^?#:]*\/\d{6}/.test(url.slice(textIndex));
+  // It is part of the link if a video id follows it (a title slug) or another parameter does.
+  if (/^[^?#:]*\/(?:\d{6}|pfbid)|^[^:]*&\w{1,30}=/.test(url.slice(textIndex))) return url;
+
   const prefix = url.slice(0, findLinkEndIndex(url.slice(0, textIndex), 0));
-  // Text in the middle of a query belongs to a parameter, and a start time may follow it.
-  const isParameterValue = prefix.includes('?') && /&\w{1,30}=/.test(url.slice(textIndex));
-  return !isSlug && !isParameterValue && isVideoLink(identifyLink(prefix)) ? prefix : url;
+  const link = identifyLink(prefix);
+  return link && link.type !== 'page' ? prefix : url;
 }
 
 /** Yields each substring of `text` that looks like a link, in one pass. */
 function* findCandidates(text) {
   const pattern = new RegExp(LINK_START_PATTERN);
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+  for (let candidateCount = 0; candidateCount < MAX_CANDIDATE_COUNT; candidateCount += 1) {
+    const match = pattern.exec(text);
+    if (!match) return;
     const endIndex = findLinkEndIndex(text, match.index);
     const hasScheme = match[1] !== undefined;
     const url = (hasScheme ? '' : 'https://') + text.slice(match.index, endIndex);
@@ -75,7 +80,7 @@ export function readSharedLink(text) {
     if (url.length > MAX_URL_LENGTH) return { error: 'too-long' };
     const link = identifyLink(url);
     if (!link) continue;
-    if (hasScheme || isVideoLink(link)) return buildResult(url, link);
+    if (hasScheme || VIDEO_LINK_TYPES.includes(link.type)) return buildResult(url, link);
     // "Follow instagram.com/name" in a caption must not displace the shared link after it.
     fallbackResult ??= buildResult(url, link);
   }

@@ -20,7 +20,7 @@ function hasReturnPath(url, requestedUrl) {
   return Array.from(url.searchParams.values()).some((value) => value.includes(path));
 }
 
-/** A shortener shows its own page for a deleted or blocked link; a site's own short path does not. */
+/** A dedicated shortener host redirects a deleted or blocked link to a page of its own. */
 function isShortenerPage(url, shortUrl) {
   return getHostname(url) === getHostname(shortUrl) && getPath(shortUrl).lastIndexOf('/') === 0;
 }
@@ -36,10 +36,11 @@ function isShortenerPage(url, shortUrl) {
 export function classifyRedirect(link, url) {
   const nextLink = identifyLink(url.href);
   if (!nextLink) return 'blocked';
-  const isIdentified = ({ type }) => type !== 'page' && type !== 'short-link';
-  if (!isIdentified(link) && isIdentified(nextLink)) return 'target';
-
   const isShortLink = link.type === 'short-link';
+  const isNewIdentity = nextLink.type !== 'page' && nextLink.canonicalUrl !== link.canonicalUrl;
+  // This precedes the interstitial check, because a sign-in URL may wrap the video's.
+  if (isNewIdentity && (isShortLink || link.type === 'page')) return 'target';
+
   if (isInterstitialUrl(url)) return 'blocked';
   if (nextLink.type !== 'page') return 'follow';
   if (hasReturnPath(url, link.targetUrl)) return 'blocked';

@@ -41,7 +41,7 @@ export async function fetchPage(startUrl, { client, shouldFollow }) {
   });
   if (!page) return { url, metadata: null };
 
-  const { title, authorName } = getPlatformByUrl(url).parsePageTitle?.(page) ?? page;
+  const { title, authorName } = getPlatformByUrl(url).parsePageTitle?.({ ...page, url }) ?? page;
   const thumbnailUrl = getUsableThumbnailUrl(page.thumbnailUrl, url);
   return { url, metadata: { title, thumbnailUrl, authorName: authorName ?? page.authorName } };
 }

@@ -1,3 +1,5 @@
+import { MAX_URL_LENGTH } from '../links/index.js';
+import { escapeLinkBoundaries } from '../links/linkBoundary.js';
 import { identifyLink } from '../platforms/identifyLink.js';
 import { classifyRedirect } from './classifyRedirect.js';
 import { fetchOembed } from './fetchOembed.js';
@@ -5,7 +7,7 @@ import { fetchPage } from './fetchPage.js';
 import { createLookupClient } from './lookupClient.js';
 import { mergeMetadata } from './mergeMetadata.js';
 
-/** Recurses at most twice: from a short link to a page, and from a page to a platform's video. */
+/** Returns the metadata and the link that it belongs to. The request limit ends the recursion. */
 async function lookUpLink(link, client) {
   const oembed = await fetchOembed(link, client);
   const oembedMetadata = mergeMetadata(link, [oembed]);
@@ -21,6 +23,13 @@ async function lookUpLink(link, client) {
     return lookUpLink(identifyLink(page.url.href), client);
   }
   return { link, metadata: mergeMetadata(link, [oembed, page.metadata]) };
+}
+
+/** Returns the link with its start time, in a form that `readSharedLink` accepts whole. */
+function formatResolvedUrl({ targetUrl, canonicalUrl }) {
+  return escapeLinkBoundaries(
+    targetUrl.href.length > MAX_URL_LENGTH ? canonicalUrl : targetUrl.href,
+  );
 }
 
 /**
@@ -43,6 +52,6 @@ export async function fetchMetadata(canonicalUrl, { sendRequest, signal }) {
   const { link: finalLink, metadata } = await lookUpLink(link, client);
   client.assertAnyResponse();
 
-  const isResolved = link.type === 'short-link' && finalLink !== link;
-  return { ...metadata, resolvedUrl: isResolved ? finalLink.targetUrl.href : null };
+  const isResolved = link.type === 'short-link' && finalLink.type !== 'short-link';
+  return { ...metadata, resolvedUrl: isResolved ? formatResolvedUrl(finalLink) : null };
 }

@@ -7,7 +7,8 @@ import { parseHttpUrl } from '../platforms/support/urls.js';
  *   Sends exactly one GET, without cookies and without following redirects.
  */
 
-export const MAX_REDIRECT_COUNT = 8;
+/** The limit for one lookup, redirects included. */
+export const MAX_REQUEST_COUNT = 10;
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const REQUEST_HEADERS = {
@@ -24,6 +25,7 @@ const REQUEST_HEADERS = {
  * @param {{ sendRequest: SendRequest, signal?: AbortSignal }} dependencies
  */
 export function createLookupClient({ sendRequest, signal }) {
+  let requestCount = 0;
   let hasResponse = false;
   let lastError = null;
 
@@ -33,6 +35,8 @@ export function createLookupClient({ sendRequest, signal }) {
   }
 
   async function trySendRequest(url, accept) {
+    if (requestCount === MAX_REQUEST_COUNT) return null;
+    requestCount += 1;
     try {
       if (signal?.aborted) throw lastError ?? signal.reason ?? new Error('The lookup was aborted');
       const response = await sendRequest(url.href, {
@@ -89,13 +93,12 @@ export function createLookupClient({ sendRequest, signal }) {
      */
     async fetchContent(startUrl, { accept, shouldFollow = () => true, readResponse }) {
       let url = startUrl;
-      for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
+      do {
         const { content = null, location } = await fetchOnce(url, accept, readResponse);
         const nextUrl = location && parseHttpUrl(location, url.href);
         if (!nextUrl) return { url, content };
         url = nextUrl;
-        if (!shouldFollow(url)) break;
-      }
+      } while (shouldFollow(url));
       return { url, content: null };
     },
 

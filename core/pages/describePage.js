@@ -63,7 +63,7 @@ function findAuthorName(tags) {
 /**
  * Selects a page's metadata from its tags: Open Graph, Twitter card, JSON-LD, then `<title>`.
  *
- * @param {import('./tagParser.js').PageTags} tags
+ * @param {import('./pageTags.js').PageTags} tags
  * @param {URL} url The page's URL after redirects.
  * @returns {{ title: string, description: string, thumbnailUrl: string | null,
  *   authorName: string | null } | null} Null for a page with no title and for an interstitial.

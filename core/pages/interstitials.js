@@ -12,7 +12,9 @@ const INTERSTITIAL_PATH_PATTERN =
   /^(?:\/(?:[a-z]{2}(?:-[a-z]{2})?|accounts?|users?|auth|sessions?|members?))*\/(?:(?:wp-)?log[_-]?in|sign[_-]?(?:in|up)|authwall|(?:cookie-?)?consent|(?:show)?captcha|over18|age[_-]?gate|404|not[_-]?found|error)(?:\.\w+)?$/i;
 const INTERSTITIAL_TITLE_PATTERN =
   /^(?:just a moment|one moment, please|please wait(?: for verification)?|loading|redirecting|untitled(?: document)?|attention required|access denied|access to this page has been denied|pardon our interruption|(?:vercel )?security check(?:point| required)?|client challenge|checking your browser|ddos-guard|(?:human|bot) verification|verify you are human|are you a (?:robot|human)|robot check|blocked|(?:403 )?forbidden|(?:404 )?(?:page |video )?not found|(?:error )?404|error|(?:video|service) unavailable|(?:log|sign) ?in|before you continue(?: to \w+)?)[.…!?]*$/i;
-const TITLE_SEPARATOR_PATTERN = /(?:^| )[-–—|•·](?: |$)/;
+// A post's title names the platform too, but beside an author or a quoted caption.
+const BYLINE_PATTERN = / on \w+$|: ["“„«]|\(@[\w.]+\)| \| By | · /;
+const TITLE_SEPARATOR_PATTERN = /(?:^| )[-–—|•](?: |$)/;
 
 // In non-whitespace characters. An article with a sign-in box or a comment CAPTCHA has more.
 const MAX_INTERSTITIAL_TEXT_LENGTH = 1500;
@@ -43,11 +45,13 @@ function declaresVideo({ meta, videoObject }) {
 
 /** The platforms give every public video sharing tags, and their own pages a branded title. */
 function isPlatformInterstitial(page) {
-  const { tags, hasSharingTitle, hasOwnImage, titleSegments } = page;
+  const { platform, tags, title, titleSegments, hasSharingTitle, hasOwnImage } = page;
   const declaredUrl = parseHttpUrl(tags.meta.get('og:url')?.[0]);
   if (!hasSharingTitle || (declaredUrl && isInterstitialUrl(declaredUrl))) return true;
-  if (hasOwnImage) return false;
-  return tags.hasChallenge || titleSegments.some((segment) => isSiteName(segment, page));
+  if (isSiteName(titleSegments[0], page)) return true;
+
+  const isBranded = title.split(/\W+/).includes(platform.name) && !BYLINE_PATTERN.test(title);
+  return !hasOwnImage && (isBranded || tags.hasChallenge);
 }
 
 /** Any other site may have only a `<title>`, so a page needs a positive sign to be rejected. */
@@ -70,7 +74,7 @@ function isGenericInterstitial(page) {
  *
  * @param {object} page
  * @param {URL} page.url
- * @param {import('./tagParser.js').PageTags} page.tags
+ * @param {import('./pageTags.js').PageTags} page.tags
  * @param {string} page.title
  * @param {boolean} page.hasSharingTitle Whether `title` is from a tag other than `<title>`.
  * @param {string | null} page.thumbnailUrl
@@ -80,7 +84,7 @@ export function isInterstitialPage({ url, tags, title, hasSharingTitle, thumbnai
   const titleSegments = title.split(TITLE_SEPARATOR_PATTERN).filter(Boolean);
   const hasOwnImage =
     thumbnailUrl !== null && !platform.placeholderImagePattern?.test(thumbnailUrl);
-  const page = { url, platform, tags, hasSharingTitle, hasOwnImage, titleSegments };
+  const page = { url, platform, tags, title, titleSegments, hasSharingTitle, hasOwnImage };
 
   if (isInterstitialUrl(url) || titleSegments.every((segment) => isSiteName(segment, page)))
     return true;
@@ -94,5 +98,5 @@ export function isInterstitialPage({ url, tags, title, hasSharingTitle, thumbnai
 
   const hasKnownTitle = titleSegments.some((segment) => INTERSTITIAL_TITLE_PATTERN.test(segment));
   if (hasKnownTitle && !(hasSharingTitle && hasOwnImage)) return true;
-  return Boolean(platform === other ? isGenericInterstitial(page) : isPlatformInterstitial(page));
+  return platform === other ? isGenericInterstitial(page) : isPlatformInterstitial(page);
 }

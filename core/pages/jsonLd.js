@@ -21,6 +21,7 @@ function getString(value, key) {
  * @returns {{ name?: string, thumbnailUrl?: string, authorName?: string } | null}
  */
 export function parseVideoObject(jsonText) {
+  if (!jsonText.includes('VideoObject')) return null;
   let document;
   try {
     // Templates often leave raw line breaks inside strings, which JSON forbids.

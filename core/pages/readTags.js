@@ -1,12 +1,10 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { Sniffer } from 'encoding-sniffer/sniffer';
 
+import { createEncodingSniffer } from './encodingSniffer.js';
 import { createTagParser } from './tagParser.js';
 
 // YouTube's tags can start more than 600 KB into the page.
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
-// Many pages declare their charset later than the 1,024 bytes that the HTML standard allows.
-const MAX_SNIFFED_BYTES = 8 * 1024;
 const MAX_CHUNK_BYTES = 16 * 1024;
 
 /** Yields the first `MAX_PAGE_BYTES` in small chunks, so that parsing can stop inside a large one. */
@@ -27,27 +25,23 @@ async function* limitChunks(chunks) {
  *
  * @param {AsyncIterable<Uint8Array>} chunks
  * @param {string | null} [contentType]
- * @returns {Promise<import('./tagParser.js').PageTags>}
+ * @returns {Promise<import('./pageTags.js').PageTags>}
  */
 export async function readTags(chunks, contentType) {
-  const sniffer = new Sniffer({
-    maxBytes: MAX_SNIFFED_BYTES,
-    transportLayerEncodingLabel: contentType?.match(/charset\s*=\s*["']?([\w:.-]+)/i)?.[1],
-    defaultEncoding: 'UTF-8',
-  });
+  const sniffEncoding = createEncodingSniffer(contentType);
   const receivedChunks = [];
   let encoding = null;
   let decoder = null;
   let parser = createTagParser();
 
   for await (const chunk of limitChunks(chunks)) {
-    sniffer.write(chunk);
+    const sniffedEncoding = sniffEncoding(chunk);
     // The Encoding standard maps its retired charsets to this name, which has no decoder.
-    if (sniffer.encoding === 'replacement') break;
+    if (sniffedEncoding === 'replacement') break;
 
     // As in a browser, a charset declared in a later chunk restarts the parse.
-    if (sniffer.encoding !== encoding) {
-      encoding = sniffer.encoding;
+    if (sniffedEncoding !== encoding) {
+      encoding = sniffedEncoding;
       decoder = new TextDecoder(encoding);
       parser = createTagParser();
       for (const bytes of receivedChunks) parser.write(decoder.decode(bytes, { stream: true }));

@@ -1,85 +1,57 @@
 import { Parser } from 'htmlparser2';
 
 import { parseVideoObject } from './jsonLd.js';
+import { createPageTags, recordElement } from './pageTags.js';
 
-/**
- * @typedef {object} PageTags
- * @property {Map<string, string[]>} meta Non-empty `<meta>` contents by lower-case name.
- * @property {ReturnType<typeof parseVideoObject>} [videoObject]
- * @property {string} [documentTitle]
- * @property {string} [baseHref]
- * @property {string} [imageHref] From `<link rel="image_src">`.
- * @property {string} [posterHref] From `<video poster>`.
- * @property {string} [microdataAuthorName]
- * @property {boolean} [hasPlayer]
- * @property {boolean} [hasChallenge] A password field or a CAPTCHA.
- * @property {boolean} [hasScript]
- * @property {number} textLength Characters of visible text.
- */
-
-// Once the title and image are known, the author and description are at most this far behind.
+// How far past the Open Graph title and image to look for the author and the description.
 const LOOKAHEAD_LENGTH = 12 * 1024;
+// The parser's cost for each tag grows with the number of open elements.
+const MAX_ELEMENT_DEPTH = 512;
 const NON_VISIBLE_ELEMENTS = new Set(['script', 'style', 'title', 'svg', 'noscript', 'template']);
-const CAPTCHA_PATTERN = /captcha|challenge-platform|turnstile|_Incapsula_|awswaf/i;
 
 /**
- * Creates a streaming parser that collects the tags of one HTML document.
+ * Creates a streaming parser that collects the tags of one HTML document. The result does not
+ * depend on how the document is split across calls to `write`.
  *
- * @returns {{ tags: PageTags, write(html: string): void, isComplete(): boolean }}
+ * @returns {{ tags: import('./pageTags.js').PageTags, write(html: string): void,
+ *   isComplete(): boolean }}
  */
 export function createTagParser() {
-  const tags = { meta: new Map(), textLength: 0 };
+  const tags = createPageTags();
   let stopIndex = Infinity;
   let writtenLength = 0;
+  let elementDepth = 0;
   let nonVisibleDepth = 0;
   let capturedText = null;
   let isInAuthorScope = false;
 
-  function addMeta({ property, name, itemprop, 'http-equiv': httpEquiv, content, value }) {
-    const text = (content ?? value)?.trim();
-    if (!text) return;
-    for (const attribute of [property, name, itemprop, httpEquiv].filter(Boolean)) {
-      const key = attribute.trim().toLowerCase();
-      if (!tags.meta.has(key)) tags.meta.set(key, []);
-      tags.meta.get(key).push(text);
-    }
-    if (stopIndex === Infinity && tags.meta.has('og:title') && tags.meta.has('og:image')) {
-      stopIndex = parser.endIndex + LOOKAHEAD_LENGTH;
-    }
+  function updateStopIndex(name) {
+    const hasOpenGraph = tags.meta.has('og:title') && tags.meta.has('og:image');
+    if (elementDepth > MAX_ELEMENT_DEPTH || (hasOpenGraph && name === 'body')) stopIndex = 0;
+    else if (hasOpenGraph) stopIndex = Math.min(stopIndex, parser.endIndex + LOOKAHEAD_LENGTH);
   }
 
-  function addMicrodata({ itemprop, content }) {
+  function recordMicrodata({ itemprop, content }) {
     if (itemprop === 'name' && isInAuthorScope) tags.microdataAuthorName ??= content;
     isInAuthorScope = itemprop === 'author' || (isInAuthorScope && itemprop === 'url');
   }
 
   function handleOpenTag(name, attributes) {
-    if (name === 'body' && stopIndex !== Infinity) stopIndex = 0;
     if (parser.endIndex > stopIndex) {
       parser.pause();
       return;
     }
-    const type = attributes.type?.toLowerCase();
-    if (attributes.itemprop) addMicrodata(attributes);
+    recordElement(tags, name, attributes);
+    if (attributes.itemprop) recordMicrodata(attributes);
 
-    if (name === 'meta') addMeta(attributes);
-    else if (name === 'base') tags.baseHref ??= attributes.href;
-    else if (name === 'link' && attributes.rel === 'image_src') tags.imageHref ??= attributes.href;
-    else if (name === 'input' && type === 'password') tags.hasChallenge = true;
     // A `<title>` inside `<svg>` labels an icon.
-    else if (name === 'title' && nonVisibleDepth === 0) capturedText = '';
-    else if (name === 'video') {
-      tags.hasPlayer = true;
-      tags.posterHref ??= attributes.poster;
-    } else if (name === 'iframe') {
-      tags.hasPlayer ||= 'allowfullscreen' in attributes;
-      tags.hasChallenge ||= CAPTCHA_PATTERN.test(attributes.src ?? '');
-    } else if (name === 'script') {
-      tags.hasScript = true;
-      tags.hasChallenge ||= CAPTCHA_PATTERN.test(attributes.src ?? '');
-      if (type === 'application/ld+json' && !tags.videoObject) capturedText = '';
-    }
+    const isDocumentTitle = name === 'title' && nonVisibleDepth === 0;
+    const isJsonLd = name === 'script' && attributes.type === 'application/ld+json';
+    if (isDocumentTitle || isJsonLd) capturedText = '';
+
+    elementDepth += 1;
     if (NON_VISIBLE_ELEMENTS.has(name)) nonVisibleDepth += 1;
+    updateStopIndex(name);
   }
 
   function handleText(text) {
@@ -88,12 +60,13 @@ export function createTagParser() {
   }
 
   function handleCloseTag(name) {
-    if (!NON_VISIBLE_ELEMENTS.has(name)) return;
-    nonVisibleDepth -= 1;
+    elementDepth -= 1;
+    if (NON_VISIBLE_ELEMENTS.has(name)) nonVisibleDepth -= 1;
+    if (name === 'head' && stopIndex !== Infinity) stopIndex = 0;
     if (capturedText === null) return;
+
     if (name === 'title') tags.documentTitle ||= capturedText.trim();
-    else if (capturedText.includes('VideoObject'))
-      tags.videoObject = parseVideoObject(capturedText);
+    else tags.videoObject ??= parseVideoObject(capturedText);
     capturedText = null;
   }
 

@@ -7,17 +7,24 @@ const TRACKING_PARAMETERS = `ref refsrc refid fref hc_ref sfnsn extid rdid share
   paipv eav locale fs s d vh notif_id notif_t`.split(/\s+/);
 
 const WRAPPER_PATH_PATTERN =
-  /^(?:\/v[\d.]+)?\/(?:l\.php|flx\/warn|plugins\/(?:video|post)\.php|login(?:\.php)?|checkpoint|cookie\/consent_prompt|privacy\/consent)(?:\/|$)/;
+  /^(?:\/v[\d.]+)?\/(?:l\.php|(?:sharer\/)?sharer\.php|flx\/warn|plugins\/(?:video|post)\.php|login(?:\.php)?|checkpoint|cookie\/consent_prompt|privacy\/consent)(?:\/|$)/;
 const VIDEO_PATH_PATTERNS = [
   // The optional segment is a title slug or an album such as `vb.123`; the id is always last.
   /\/videos\/(?:[^/]+\/)?(\d+)$/,
-  /^(?:\/[^/]+)?\/reels?\/(\d+)(?:[/&]|$)/,
+  /^(?:\/[^/]+)?\/reels?\/(\d+)(?!\w)/,
 ];
 
 // A count such as `1.2M views` or `3,4 Mio. Aufrufe`. One count alone could be a real title
 // ("10 tips"), so it must use a known noun; two joined by a middle dot match in any language.
 const COUNTS_PATTERN =
-  /^(?:\d[^|·]{1,30}(?: · \d[^|·]{1,30})+|[\d.,]+[KMB]? (?:views?|reactions?|shares?|comments?)) \| /;
+  /^(?:\d[^|·]{1,30}(?: · \d[^|·]{1,30})+|[\d.,]+[KMB]? (?:views?|reactions?|shares?|comments?))(?: \| |$)/;
+// Each captures the caption, if there is one, and then the author.
+const BYLINE_PATTERNS = [
+  /^(.*) \| By ([^|]+)/,
+  /^(?:(.*) \| )?(?:Reel|Video) by ([^|]+)$/,
+  /^(?:(.*) \| )?([^|]+) on Reels$/,
+];
+const UNMARKED_BYLINE_PATTERN = /^(.*) \| ([^|]+)$/;
 
 function findVideoId(url) {
   const path = getPath(url);
@@ -37,15 +44,18 @@ function findPostUrl(url) {
     return buildStoryUrl(storyId, getParameter(url, 'id'));
   }
 
+  const photoId = /^\/photo(?:\.php)?$/.test(path) && getParameter(url, 'fbid');
+  if (photoId) return buildUrl(`${ORIGIN}/photo/`, { fbid: photoId });
+
   const group = findCapture(path, /^\/groups\/([^/]+)/);
   if (group) {
     const postId =
-      findCapture(path, /\/(?:posts|permalink)\/(\w+)$/) ??
+      findCapture(path, /\/(?:posts|permalink)\/(\d+|pfbid\w+)$/) ??
       findCapture(getParameter(url, 'multi_permalinks', 'id'), /^(\d+)$/);
     return postId && `${ORIGIN}/groups/${group}/posts/${postId}/`;
   }
 
-  const [, owner, postId] = /^\/([\w.-]+)\/posts\/(?:[^/]+\/)?(\w+)$/.exec(path) ?? [];
+  const [, owner, postId] = /^\/([\w.-]+)\/posts\/(?:[^/]+\/)?(\d+|pfbid\w+)$/.exec(path) ?? [];
   if (!postId) return null;
   return /^\d+$/.test(owner)
     ? buildStoryUrl(postId, owner)
@@ -96,13 +106,19 @@ export const facebook = {
     };
   },
 
-  // `COUNTS | CAPTION | By NAME | Facebook`, where each part but the caption is optional.
-  // After counts, the name can also appear without "By".
-  parsePageTitle({ title }) {
-    const text = title.replace(COUNTS_PATTERN, '').replace(/ \| Facebook$/, '');
-    const match =
-      /^(?:(.*) \| )?(?:Reel by|(?<=\| )By) ([^|]+)(?: \| .*)?$/.exec(text) ??
-      (COUNTS_PATTERN.test(title) ? /^(.*) \| ([^|]+)$/.exec(text) : null);
-    return match ? { title: match[1], authorName: match[2] } : { title: text };
+  // `COUNTS | CAPTION | By NAME | Facebook`, where each part is optional.
+  parsePageTitle({ title, description, url }) {
+    const text = title.replace(COUNTS_PATTERN, '').replace(/(?:^| [|-] )Facebook$/, '');
+    // Only a title with counts always ends in the name; elsewhere `|` may be the author's own.
+    const patterns = COUNTS_PATTERN.test(title)
+      ? [...BYLINE_PATTERNS, UNMARKED_BYLINE_PATTERN]
+      : BYLINE_PATTERNS;
+    const byline = patterns.map((pattern) => pattern.exec(text)).find(Boolean);
+    if (byline) return { title: byline[1], authorName: byline[2] };
+
+    const isTitledByAuthor = description !== '' && !title.includes('|') && findPostUrl(url);
+    return isTitledByAuthor
+      ? { title: description, authorName: text }
+      : { title: text || description };
   },
 };

@@ -2,6 +2,9 @@ import { other } from './other.js';
 import { getPlatformByUrl, PLATFORMS } from './registry.js';
 import { findDomain, getHostname, parseHttpUrl } from './support/urls.js';
 
+// `URL` also accepts hosts such as `!` or `(`, which no resolver does.
+const HOSTNAME_PATTERN = /^(?!\.)[\w.\u00c0-\u1fff\u3040-\ud7ff-]+$|^\[[\da-f:]+\]$/;
+
 /** Applies RFC 3986 normalization: unreserved characters decoded, other escapes in upper case. */
 function normalizePercentEncoding(text) {
   // After a stray `%`, a decoded digit could complete a new escape.
@@ -14,10 +17,11 @@ function normalizePercentEncoding(text) {
 
 function parseLink(text, base) {
   // A link copied from HTML source separates its parameters with `&amp;`.
-  return parseHttpUrl(normalizePercentEncoding(text).replace(/&(?:amp;)+/g, '&'), base);
+  const url = parseHttpUrl(normalizePercentEncoding(text).replace(/&(?:amp;)+/g, '&'), base);
+  return url && HOSTNAME_PATTERN.test(url.hostname) ? url : null;
 }
 
-/** Follows nested redirect wrappers. Each target is a substring of its wrapper, so it terminates. */
+/** Follows nested redirect wrappers. Each target is part of its wrapper, so recursion ends. */
 function unwrapRedirects(url) {
   const target = getPlatformByUrl(url).getRedirectTarget?.(url) ?? '';
   // YouTube's wrapper omits the scheme when the description's author did.

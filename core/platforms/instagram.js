@@ -6,7 +6,7 @@ const TRACKING_PARAMETERS = ['hl', 'ig_rid', 'ig_mid', 'r'];
 
 const SHORT_LINK_PATTERN = /^\/share(?:\/(?:p|reels?|tv))?\/[\w-]+$/;
 const POST_PATTERN =
-  /^(?:\/(?!(?:share|stories|explore)\/)[\w.]+)?\/(?:p|reels?|tv|reels\/videos)\/(?!(?:audio|videos)(?:\/|$))([\w-]+)(?:[/&]|$)/;
+  /^(?:\/(?!(?:share|stories|explore)\/)[\w.]+)?\/(?:p|reels?|tv|reels\/videos)\/(?!(?:audio|videos)(?:\/|$))([\w-]+)(?![\w%-])/;
 
 // `NAME on Instagram: "CAPTION"`. The preposition and the quotation marks vary by language.
 const TITLE_PATTERN = /^(.+?) \S{1,4} Instagram(?: ?: ["“„«]? ?(.*?) ?["”“»]?)?$/;
@@ -19,6 +19,7 @@ export const instagram = {
   mirrorDomains: ['ddinstagram.com', 'kkinstagram.com', 'vxinstagram.com', 'instagramez.com'],
   contentSubdomainPattern: /^(?:www|m)$/,
   interstitialPathPattern: /^\/(?:accounts|challenge|auth_platform)(?:\/|$)/,
+  interstitialTitlePattern: /^[^:•]+ • Instagram$/,
   placeholderImagePattern: /\/rsrc\.php\/|instagram\.com\/static\//,
   hasExpiringThumbnails: true,
 

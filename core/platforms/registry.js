@@ -11,7 +11,8 @@ import { youtube } from './youtube.js';
 /**
  * @typedef {object} Resource What a URL points to. A platform may add fields for its own use.
  * @property {'video' | 'post' | 'playlist' | 'channel' | 'short-link' | 'page'} type
- *   `page` is any URL that the platform does not recognize.
+ *   A `post` is a single item without a player of its own, such as a story. A `page` is any URL
+ *   that the platform does not recognize.
  * @property {string} canonicalUrl
  * @property {string} [id] Validated id, present only when the resource can be embedded.
  */
@@ -38,7 +39,7 @@ import { youtube } from './youtube.js';
  * @property {(link: Link) => string | null} [getInstantThumbnailUrl]
  * @property {(link: Link, context: { sharedUrl: URL, startSeconds: number, parentHost: string })
  *   => { src: string, isVertical: boolean }} [getEmbed] Called only for a link with an `id`.
- * @property {(page: { title: string, description: string })
+ * @property {(page: { title: string, description: string, url: URL })
  *   => { title?: string | null, authorName?: string }} [parsePageTitle] Separates the caption and
  *   the author from the wording that the platform puts around them.
  */

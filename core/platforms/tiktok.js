@@ -10,11 +10,15 @@ import {
 const ORIGIN = 'https://www.tiktok.com';
 const CONTENT_PARAMETERS = ['q', 'id'];
 
+// A page's description is either the caption or a generated summary that may quote the caption.
+const SUMMARY_PATTERN =
+  /^[\d.,]+[KMB]? likes\b|^TikTok video from |^Check out .+['’]s (?:video|post)\.$/i;
+
 function findVideoId(url) {
   return (
     findCapture(
       getPath(url),
-      /^(?:\/(?:@|%40)[^/]*|\/share)?\/(?:video|photo)\/(\d+)(?!\w)/,
+      /^(?:\/(?:@|%40)[^/]*|(?:\/i18n)?\/share)?\/(?:video|photo)\/(\d+)(?!\w)/,
       /^\/(?:v|embed|embed\/v\d|player\/v\d)\/(\d+)(?!\w)/,
     ) ?? findCapture(getParameter(url, 'item_id', 'shareId'), /^(\d{15,})$/)
   );
@@ -34,6 +38,7 @@ export const tiktok = {
   domains: ['tiktok.com', 'tiktokv.com'],
   mirrorDomains: ['vxtiktok.com', 'tnktok.com', 'tiktxk.com', 'tfxktok.com', 'kktiktok.com'],
   contentSubdomainPattern: /^(?:www|m|t|[a-z]{2})$/,
+  interstitialTitlePattern: /^Visit TikTok to discover/,
   placeholderImagePattern: /tiktok[_-]web[\w-]*static|ttwstatic\.com/,
   hasExpiringThumbnails: true,
 
@@ -70,14 +75,9 @@ export const tiktok = {
     const authorName = findCapture(title, /^(.+) [^\s|]{1,4} TikTok$/, /^TikTok · (.+)$/);
     if (!authorName) return { title: title.replace(/ \| TikTok$/, '') };
 
-    // The description is either the caption or a generated summary that may quote the caption.
-    const isSummary =
-      /^[\d.,]+[KMB]? likes\b|^TikTok video from |^Check out .+ (?:video|post)\.$/i.test(
-        description,
-      );
-    return {
-      title: isSummary ? findCapture(description, /: [“"](.*)[”"]/) : description,
-      authorName,
-    };
+    const caption = SUMMARY_PATTERN.test(description)
+      ? findCapture(description, /: [“"](.*)[”"]/)
+      : description;
+    return { title: caption, authorName };
   },
 };

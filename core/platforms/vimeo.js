@@ -4,24 +4,23 @@ import { buildUrl, findCapture, getParameter, getPath } from './support/urls.js'
 const ORIGIN = 'https://vimeo.com';
 const TRACKING_PARAMETERS = ['share', 'fl', 'fe', 'ref', 'embedded', 'source', 'owner'];
 
+// A review link is not listed: it opens only with its own token, so it is kept whole.
 const VIDEO_PATH_PATTERNS = [
-  /^(?:\/m|\/video|\/manage\/videos)?\/(\d+)(?:[/&]|$)/,
-  /^\/(?:channels|ondemand)\/[^/]+\/(\d+)(?:\/|$)/,
-  /^\/[^/]+\/[^/]+\/videos?\/(\d+)(?:\/|$)/,
+  /^(?:\/m|\/video|\/manage\/videos)?\/(\d+)(?![\w-])/,
+  /^\/(?:channels|ondemand)\/[^/]+\/(\d+)(?![\w-])/,
+  /^\/(?!reviews\/)[^/]+\/[^/]+\/videos?\/(\d+)(?![\w-])/,
 ];
 
 function findVideoId(url) {
-  const path = getPath(url);
-  if (path === '/moogaloop.swf') return findCapture(getParameter(url, 'clip_id'), /^(\d+)$/);
-  // A review link opens only with its own token, so it is kept whole.
-  return path.startsWith('/reviews/') ? null : findCapture(path, ...VIDEO_PATH_PATTERNS);
+  return (
+    findCapture(getPath(url), ...VIDEO_PATH_PATTERNS) ??
+    findCapture(getParameter(url, 'clip_id', 'video'), /^(\d+)$/)
+  );
 }
 
-function findUnlistedHash(url) {
-  return (
-    findCapture(getPath(url), /(?<!^\/channels)\/\d+\/([\da-f]{8,})$/) ??
-    findCapture(getParameter(url, 'h'), /^([\da-f]{8,})(?!\w)/)
-  );
+function findUnlistedHash(url, id) {
+  const pathAfterId = getPath(url).split(`/${id}/`)[1] ?? '';
+  return findCapture(getParameter(url, 'h') || pathAfterId, /^([\da-f]{8,})(?!\w)/);
 }
 
 /** @type {import('./registry.js').Platform} */
@@ -29,6 +28,7 @@ export const vimeo = {
   id: 'vimeo',
   name: 'Vimeo',
   domains: ['vimeo.com'],
+  mirrorDomains: ['vimeopro.com'],
   contentSubdomainPattern: /^(?:www|m|player)$/,
   placeholderImagePattern: /\/\/f\.vimeocdn\.com\/|vimeocdn\.com\/video\/default/,
 
@@ -38,7 +38,7 @@ export const vimeo = {
       const query = getUntrackedQuery(url, TRACKING_PARAMETERS);
       return { type: 'page', canonicalUrl: ORIGIN + (getPath(url) || '/') + query };
     }
-    const unlistedHash = findUnlistedHash(url);
+    const unlistedHash = findUnlistedHash(url, id);
     const canonicalUrl = unlistedHash ? `${ORIGIN}/${id}/${unlistedHash}` : `${ORIGIN}/${id}`;
     return { type: 'video', id, unlistedHash, canonicalUrl };
   },

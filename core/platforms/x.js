@@ -13,14 +13,22 @@ const WRAPPER_PATH_PATTERN = /^\/(?:login|i\/flow\/login|safety\/unsafe_link_war
 // `NAME on X: "TEXT" / X` or `NAME (@handle) on X`, with the preposition in any language.
 const TITLE_PATTERN =
   /^(.+?)(?: \(@\w+\))? \S{1,4} (?:X|Twitter)(?: ?: ["“„«](.*)["”“»])?(?: \/ (?:X|Twitter))?$/;
-const ATTACHMENT_LINK_PATTERN =
-  /(?:https?:\/\/t\.co|(?:https?:\/\/)?pic\.(?:twitter|x)\.com)\/\w+/g;
+const SHORTENED_LINK_PATTERN = /(?:https?:\/\/t\.co|(?:https?:\/\/)?pic\.(?:twitter|x)\.com)\/\w+/g;
+
+/** Removes a post's shortened links, and the separator that introduced a final one. */
+function removeLinks(text) {
+  return text
+    .replace(SHORTENED_LINK_PATTERN, '')
+    .trim()
+    .replace(/(?: [-–—|]|:)$/, '');
+}
 
 function findPostId(url) {
   const path = getPath(url) || url.hash.replace(/^#!/, '');
-  if (/^\/embed\/(?:Tweet|index)\.html$/.test(path))
-    return findCapture(getParameter(url, 'id'), /^(\d+)$/);
-  return findCapture(path, ...POST_PATTERNS);
+  const hasQueryId = /^\/(?:embed\/(?:Tweet|index)\.html|i\/bookmarks)$/.test(path);
+  return hasQueryId
+    ? findCapture(getParameter(url, 'id', 'post_id'), /^(\d+)$/)
+    : findCapture(path, ...POST_PATTERNS);
 }
 
 /** @type {import('./registry.js').Platform} */
@@ -58,6 +66,9 @@ export const x = {
     if (isSingleSegment && getHostname(url).startsWith('pic.')) {
       return { type: 'short-link', canonicalUrl: `https://pic.x.com${path}` };
     }
+    if (/^\/i\/(?:broadcasts|spaces)\/\w+$/.test(path)) {
+      return { type: 'post', canonicalUrl: ORIGIN + path };
+    }
     const pagePath = isSingleSegment ? path.toLowerCase() : path || '/';
     return {
       type: 'page',
@@ -72,7 +83,7 @@ export const x = {
   },
 
   getOembedTitle({ quotedText }) {
-    return quotedText.replace(ATTACHMENT_LINK_PATTERN, '');
+    return removeLinks(quotedText);
   },
 
   getEmbed({ id }) {
@@ -83,6 +94,6 @@ export const x = {
   parsePageTitle({ title, description }) {
     const match = TITLE_PATTERN.exec(title);
     const text = match ? (match[2] ?? description) : title;
-    return { title: text.replace(ATTACHMENT_LINK_PATTERN, ''), authorName: match?.[1] };
+    return { title: removeLinks(text), authorName: match?.[1] };
   },
 };

@@ -9,18 +9,10 @@ import {
 } from './support/urls.js';
 
 const ORIGIN = 'https://www.youtube.com';
-const TRACKING_PARAMETERS = [
-  'feature',
-  'app',
-  'pp',
-  'ab_channel',
-  'sub_confirmation',
-  'cbrd',
-  'ucbcb',
-  'hl',
-  'gl',
-  'themeRefresh',
-];
+// Apart from videos and playlists, a path on these hosts is not the same page as on ORIGIN.
+const SEPARATE_HOSTNAMES = ['music.youtube.com', 'youtu.be'];
+const TRACKING_PARAMETERS = `feature app pp ab_channel sub_confirmation cbrd ucbcb hl gl
+  themeRefresh`.split(/\s+/);
 
 // `videoseries` and `live_stream` are player routes that happen to be 11 characters long.
 const VIDEO_ID_PATTERN = /^(?!videoseries|live_stream)([\w-]{11})(?![\w-])/;
@@ -91,7 +83,11 @@ export const youtube = {
       };
     }
 
-    const origin = getHostname(url) === 'music.youtube.com' ? 'https://music.youtube.com' : ORIGIN;
+    const clipId = findCapture(getPath(url), /^\/clip\/([\w-]+)$/);
+    if (clipId) return { type: 'post', canonicalUrl: `${ORIGIN}/clip/${clipId}` };
+
+    const hostname = getHostname(url);
+    const origin = SEPARATE_HOSTNAMES.includes(hostname) ? `https://${hostname}` : ORIGIN;
     // Handles are case-insensitive, unlike channel and clip ids.
     const path = getPath(url).replace(/^\/@[\w.-]+/, (handle) => handle.toLowerCase()) || '/';
     return {
@@ -100,10 +96,8 @@ export const youtube = {
     };
   },
 
-  getOembedUrl({ type, canonicalUrl }) {
-    return type === 'page'
-      ? null
-      : buildUrl(`${ORIGIN}/oembed`, { url: canonicalUrl, format: 'json' });
+  getOembedUrl({ id, canonicalUrl }) {
+    return id ? buildUrl(`${ORIGIN}/oembed`, { url: canonicalUrl, format: 'json' }) : null;
   },
 
   getInstantThumbnailUrl({ type, id }) {
