@@ -1,0 +1,16 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+
+import { Button } from '../../../components/Button.jsx';
+import { useOpenLink } from '../../../hooks/useOpenLink.js';
+
+export function OpenExternallyButton({ url, className }) {
+  const openLink = useOpenLink();
+  return (
+    <Button
+      label="Open in app/browser"
+      icon={ExternalLink}
+      className={className}
+      onPress={() => openLink(url)}
+    />
+  );
+}
