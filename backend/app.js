@@ -8,6 +8,7 @@ import { createLoggerOptions, logResponse } from './logging.js';
 import { metadataRoutes } from './metadata/routes.js';
 import { premiumRoutes } from './premium/routes.js';
 import { rateLimitOptions } from './rateLimit.js';
+import { drainConnectionsOnClose } from './shutdown.js';
 
 /** Time allowed to receive a request, sized for a backup upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -28,6 +29,8 @@ export function buildApp({ config, pool, sendRequest, logStream, ...premiumClien
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Fastify's own 503 would not have this API's error format.
+    return503OnClosing: false,
     trustProxy: config.TRUST_PROXY,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -35,6 +38,7 @@ export function buildApp({ config, pool, sendRequest, logStream, ...premiumClien
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   app.addHook('onResponse', logResponse);
+  drainConnectionsOnClose(app);
 
   app.register(rateLimit, rateLimitOptions);
   app.register(healthRoutes, { pool });

@@ -1,13 +1,10 @@
-import closeWithGrace from 'close-with-grace';
-
 import { buildApp } from './app.js';
 import { loadConfig } from './config.js';
 import { runMigrations } from './database/migrate.js';
 import { createPool } from './database/pool.js';
 import { createHttpClient } from './metadata/httpClient.js';
 import { createPremiumClients } from './premium/clients.js';
-
-const SHUTDOWN_TIMEOUT_MS = 25_000;
+import { addShutdownHandler } from './shutdown.js';
 
 async function startServer() {
   const config = loadConfig(process.env);
@@ -24,9 +21,7 @@ async function startServer() {
     ...createPremiumClients(config),
   });
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {
-    if (err) app.log.error({ err }, 'shutting down after an uncaught error');
-    else app.log.info({ signal }, 'shutting down');
+  addShutdownHandler(app.log, async () => {
     await app.close();
     await Promise.all([httpClient.close(), pool.end()]);
   });
