@@ -10,6 +10,7 @@ import { LaunchError } from './launcher/LaunchError.js';
 import { assertPortsAreFree, getLanHost } from './launcher/network.js';
 import { parseOptions } from './launcher/options.js';
 import { startStaticServer } from './launcher/staticServer.js';
+import { addStopListener } from './launcher/stopListener.js';
 import { startDevServers } from './server/index.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -78,7 +79,7 @@ async function launch({ isOffline, isOptimized, isLan, ports }) {
   await shutDown(0);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(0));
+addStopListener(() => shutDown(0));
 
 try {
   await launch(parseOptions(process.argv.slice(2)));

@@ -20,8 +20,8 @@ const describeAdminFix = (statement) =>
   `Run this in psql as a PostgreSQL superuser (on Debian: sudo -u postgres psql):\n` +
   `         ${statement}\n       Or use another login: ${URL_EXAMPLE}`;
 
-/** Converts a driver error into its cause and fix. */
-export function explainDatabaseError(error, databaseUrl) {
+/** Converts a driver error into its cause and fix. Unlike the message, `routine` is not localized. */
+function explainDatabaseError(error, databaseUrl) {
   const { host, port, user, database } = new pg.Client(databaseUrl);
   const role = pg.escapeIdentifier(user);
   const detail = error.message || error.code;
@@ -36,7 +36,10 @@ export function explainDatabaseError(error, databaseUrl) {
   if (error.code === SQLSTATE.invalidAuthorization) {
     return new LaunchError({
       cause: `PostgreSQL refused the login of ${role}: ${detail}.`,
-      fix: describeAdminFix(`CREATE ROLE ${role} LOGIN CREATEDB;`),
+      fix:
+        error.routine === 'InitializeSessionUserId'
+          ? describeAdminFix(`CREATE ROLE ${role} LOGIN CREATEDB;`)
+          : `Allow this login in PostgreSQL's pg_hba.conf, or use another: ${URL_EXAMPLE}`,
     });
   }
   if (error.code === SQLSTATE.insufficientPrivilege) {

@@ -17,13 +17,15 @@ const SUBJECTS_BY_SCENE = {
 const HUES = [8, 140, 165, 185, 205, 225, 255, 280, 320, 345];
 
 /** Derives a video's details from `digest`, a hex string of at least 14 characters. */
-export function generateVideo(digest) {
+export function generateVideo(digest, platform) {
   const selectItem = (items, offset) =>
     items[parseInt(digest.slice(offset, offset + 2), 16) % items.length];
   const scene = selectItem(SCENE_NAMES, 6);
+  const authorName = selectItem(AUTHOR_NAMES, 10);
   return {
     title: `${selectItem(OPENINGS, 8)} ${SUBJECTS_BY_SCENE[scene]} (${digest.slice(0, 6)})`,
-    authorName: selectItem(AUTHOR_NAMES, 10),
+    // A Twitch channel name has no spaces.
+    authorName: platform === 'twitch' ? authorName.replaceAll(' ', '') : authorName,
     artwork: { scene, hue: selectItem(HUES, 12) },
   };
 }

@@ -33,7 +33,7 @@ function generateRedirectUrl(platform, digest) {
 function createVideo({ canonicalUrl, platform }, sample) {
   const digest = createHash('sha256').update(canonicalUrl).digest('hex');
   return {
-    ...generateVideo(digest),
+    ...generateVideo(digest, platform),
     redirectUrl: isShortLink(canonicalUrl) ? generateRedirectUrl(platform, digest) : null,
     restriction: null,
     ...sample,

@@ -40,7 +40,7 @@ const TAG_BUILDERS = {
 const getSiteName = (platform) =>
   platform === 'other' ? 'Field Notes' : getPlatformName(platform);
 
-function renderDocument({ title, ...tags }, body = '') {
+function renderDocument({ title, ...tags }, { head = '', body = '' } = {}) {
   const metaElements = Object.entries(tags).map(([name, content]) => {
     const attribute = name.startsWith('og:') ? 'property' : 'name';
     return `<meta ${attribute}="${name}" content="${escapeHtml(content)}">`;
@@ -48,10 +48,10 @@ function renderDocument({ title, ...tags }, body = '') {
   return `<!doctype html>
 <html><head><meta charset="utf-8"><title>${escapeHtml(title)}</title>
 ${metaElements.join('\n')}
-</head><body>${body}</body></html>`;
+${head}</head><body>${body}</body></html>`;
 }
 
-/** YouTube names the channel in microdata in the body, not in a meta tag. */
+/** YouTube names the channel in microdata, not in a meta tag. */
 const renderAuthorMicrodata = (authorName) =>
   `<span itemprop="author" itemscope itemtype="http://schema.org/Person">` +
   `<link itemprop="name" content="${escapeHtml(authorName)}"></span>`;
@@ -64,8 +64,8 @@ export function renderVideoPage(video) {
     'og:image': getThumbnailUrl(video),
     ...TAG_BUILDERS[video.platform](video),
   };
-  const body = video.platform === 'youtube' ? renderAuthorMicrodata(video.authorName) : '';
-  return renderDocument(tags, body);
+  const head = video.platform === 'youtube' ? renderAuthorMicrodata(video.authorName) : '';
+  return renderDocument(tags, { head });
 }
 
 /** The page for a missing video: the site's frame without the video's tags. */
@@ -77,6 +77,6 @@ export function renderSignInPage({ platform }) {
   const siteName = getSiteName(platform);
   return renderDocument(
     { title: `Login • ${siteName}`, 'og:site_name': siteName, 'og:title': siteName },
-    '<form method="post"><input name="username"><input name="password" type="password"></form>',
+    { body: '<form><input name="username"><input name="password" type="password"></form>' },
   );
 }
