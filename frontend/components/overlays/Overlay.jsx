@@ -1,0 +1,44 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, useId, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+
+import { registerOverlay, useOverlayStore } from '../../store/overlayStore.js';
+import { useBackButton } from '../useBackButton.js';
+import { FadeView } from '../FadeView.jsx';
+
+/**
+ * The modal layer under sheets and dialogs. It uses a portal inside the themed root instead of
+ * `Modal`, whose separate native window would cover toasts and later shares.
+ */
+export function Overlay({ label, isOpen = true, onClose, children }) {
+  const overlayId = useId();
+  const isTopmost = useOverlayStore((state) => state.overlayIds.at(-1) === overlayId);
+  useEffect(() => (isOpen ? registerOverlay(overlayId) : undefined), [isOpen, overlayId]);
+  // A keyboard left open by the previous layer would cover this one.
+  useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
+  useBackButton(onClose, isOpen);
+
+  return (
+    <Portal>
+      <View
+        key={overlayId}
+        role="dialog"
+        aria-label={label}
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
+        onAccessibilityEscape={onClose}
+        className="absolute inset-0"
+      >
+        <FadeView isVisible={isOpen} style={StyleSheet.absoluteFill}>
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            onPress={onClose}
+            className="flex-1 bg-scrim"
+          />
+        </FadeView>
+        {children}
+      </View>
+    </Portal>
+  );
+}
