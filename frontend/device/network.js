@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export function createNetwork() {
+  // By default NetInfo probes a third-party address to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  // Assumed until the first event. Work that starts on a wrong assumption counts as interrupted.
+  let isConnected = true;
+
+  return {
+    isOnline: () => isConnected,
+
+    subscribe(listener) {
+      return NetInfo.addEventListener((state) => {
+        isConnected = state.isConnected !== false;
+        listener();
+      });
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { getAutomaticTitle } from '@tuckreel/core/videos/video.js';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton.jsx';
+import { Text } from '../../components/Text.jsx';
+import { TextField } from '../../components/TextField.jsx';
+
+export function EditableTitle({ video, fieldProps, discardDraft }) {
+  const [isEditing, setIsEditing] = useState(false);
+
+  function startEditing() {
+    discardDraft();
+    setIsEditing(true);
+  }
+
+  if (isEditing || fieldProps.errorMessage) {
+    return (
+      <TextField
+        {...fieldProps}
+        label="Title"
+        placeholder={getAutomaticTitle(video)}
+        multiline
+        autoFocus
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        onFocus={() => setIsEditing(true)}
+        onBlur={() => setIsEditing(false)}
+      />
+    );
+  }
+  return (
+    <View className="flex-row">
+      <Text variant="title" role="heading" className="flex-1">
+        {video.title}
+      </Text>
+      <View className="-my-2.5 -mr-2.5">
+        <IconButton
+          label="Edit title"
+          icon={Pencil}
+          tone="muted"
+          size={18}
+          onPress={startEditing}
+        />
+      </View>
+    </View>
+  );
+}
