@@ -1,0 +1,26 @@
+import InterBold from '@tuckreel/frontend/assets/fonts/Inter-Bold.ttf';
+import InterMedium from '@tuckreel/frontend/assets/fonts/Inter-Medium.ttf';
+import InterRegular from '@tuckreel/frontend/assets/fonts/Inter-Regular.ttf';
+import InterSemiBold from '@tuckreel/frontend/assets/fonts/Inter-SemiBold.ttf';
+import { FontDisplay, loadAsync } from 'expo-font';
+import { TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+const FONT_FILES = {
+  'Inter-Regular': InterRegular,
+  'Inter-Medium': InterMedium,
+  'Inter-SemiBold': InterSemiBold,
+  'Inter-Bold': InterBold,
+};
+
+/** Supplies what a phone build has and a browser lacks. */
+export function installBrowserShims() {
+  // A phone build embeds the fonts through the expo-font config plugin.
+  for (const [family, uri] of Object.entries(FONT_FILES)) {
+    loadAsync(family, { uri, display: FontDisplay.SWAP });
+  }
+  // BottomSheetTextInput calls this method, which react-native-web has only under its old name.
+  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  // Hides inactive tabs, as on a phone.
+  enableScreens();
+}
