@@ -16,6 +16,20 @@ const TERMINATOR_RANGES = [
 // Matches a terminator, a bracket, or the separator in a list of links.
 const BOUNDARY_PATTERN = new RegExp(`[${TERMINATOR_RANGES.join('')}()[\\]{}]|[,;|]https?://`, 'gi');
 
+const SLUG_CONTINUATION_PATTERN = /^\u200c|^[^\s:]*?[-/?&=]\w/;
+const SLUG_LOOKAHEAD_LENGTH = 40;
+
+/**
+ * Returns whether the terminator at `index` is inside an unescaped non-ASCII slug: the URL
+ * continues after it, or it is the zero-width non-joiner of Persian spelling.
+ */
+function isInsideSlug(text, index) {
+  const isNonAscii = text.charCodeAt(index - 1) > 0x7f && text.charCodeAt(index) > 0x7f;
+  return (
+    isNonAscii && SLUG_CONTINUATION_PATTERN.test(text.slice(index, index + SLUG_LOOKAHEAD_LENGTH))
+  );
+}
+
 /** Returns the index of the first terminator or unmatched closing bracket from `startIndex`. */
 function findTerminatorIndex(text, startIndex) {
   let bracketDepth = 0;
@@ -23,7 +37,7 @@ function findTerminatorIndex(text, startIndex) {
   for (let match = BOUNDARY_PATTERN.exec(text); match; match = BOUNDARY_PATTERN.exec(text)) {
     if (OPENING_BRACKETS.includes(match[0])) bracketDepth += 1;
     else if (CLOSING_BRACKETS.includes(match[0]) && bracketDepth > 0) bracketDepth -= 1;
-    else return match.index;
+    else if (!isInsideSlug(text, match.index)) return match.index;
   }
   return text.length;
 }

@@ -64,6 +64,10 @@ function* findCandidates(text) {
 function buildResult(url, link) {
   const canonicalUrl = escapeLinkBoundaries(link.canonicalUrl);
   if (canonicalUrl.length > MAX_URL_LENGTH) return { error: 'too-long' };
+
+  // Normalization can expose adjacent text, and `canonicalUrl` has to read back as itself.
+  const prefix = removeAdjacentText(canonicalUrl);
+  if (prefix !== canonicalUrl) return buildResult(url, identifyLink(prefix));
   return { url, canonicalUrl, platform: link.platform.id };
 }
 

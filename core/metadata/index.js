@@ -10,9 +10,9 @@ import { mergeMetadata } from './mergeMetadata.js';
 /** Returns the metadata and the link that it belongs to. The request limit ends the recursion. */
 async function lookUpLink(link, client) {
   const oembed = await fetchOembed(link, client);
-  const oembedMetadata = mergeMetadata(link, [oembed]);
-  if (oembedMetadata.title && oembedMetadata.thumbnailUrl)
-    return { link, metadata: oembedMetadata };
+  if (oembed?.title.trim() && oembed.thumbnailUrl) {
+    return { link, metadata: mergeMetadata(link, [oembed]) };
+  }
 
   const startUrl = new URL(link.canonicalUrl);
   const page = await fetchPage(startUrl, {

@@ -1,6 +1,6 @@
 import { other } from '../platforms/other.js';
 import { getPlatformByUrl } from '../platforms/registry.js';
-import { getHostname, getPath, parseHttpUrl } from '../platforms/support/urls.js';
+import { findCapture, getHostname, getPath, parseHttpUrl } from '../platforms/support/urls.js';
 
 // An interstitial is any page served in place of the requested one: sign-in, consent, bot
 // challenge, soft 404 or empty app shell. Its wording depends on the language, so the rules below
@@ -14,6 +14,8 @@ const INTERSTITIAL_TITLE_PATTERN =
   /^(?:just a moment|one moment, please|please wait(?: for verification)?|loading|redirecting|untitled(?: document)?|attention required|access denied|access to this page has been denied|pardon our interruption|(?:vercel )?security check(?:point| required)?|client challenge|checking your browser|ddos-guard|(?:human|bot) verification|verify you are human|are you a (?:robot|human)|robot check|blocked|(?:403 )?forbidden|(?:404 )?(?:page |video )?not found|(?:error )?404|error|(?:video|service) unavailable|(?:log|sign) ?in|before you continue(?: to \w+)?)[.…!?]*$/i;
 // A post's title names the platform too, but beside an author or a quoted caption.
 const BYLINE_PATTERN = / on \w+$|: ["“„«]|\(@[\w.]+\)| \| By | · /;
+// Captures `example` in `video.example.com` and in `example.co.uk`.
+const DOMAIN_LABEL_PATTERN = /([^.]+)\.(?:(?:com?|org|net|ne|or)\.[a-z]{2}|[^.]+)$/;
 const TITLE_SEPARATOR_PATTERN = /(?:^| )[-–—|•](?: |$)/;
 
 // In non-whitespace characters. An article with a sign-in box or a comment CAPTCHA has more.
@@ -32,11 +34,9 @@ export function isInterstitialUrl(url) {
 
 function isSiteName(text, { url, platform }) {
   const hostname = getHostname(url).replace(/^www\./, '');
-  const names =
-    platform === other
-      ? [hostname, ...hostname.split('.').slice(0, -1)]
-      : [hostname, platform.name.toLowerCase()];
-  return names.includes(text.toLowerCase().replaceAll(' ', ''));
+  const siteName =
+    platform === other ? findCapture(hostname, DOMAIN_LABEL_PATTERN) : platform.name.toLowerCase();
+  return [hostname, siteName].includes(text.toLowerCase().replaceAll(' ', ''));
 }
 
 function declaresVideo({ meta, videoObject }) {
@@ -86,15 +86,12 @@ export function isInterstitialPage({ url, tags, title, hasSharingTitle, thumbnai
     thumbnailUrl !== null && !platform.placeholderImagePattern?.test(thumbnailUrl);
   const page = { url, platform, tags, title, titleSegments, hasSharingTitle, hasOwnImage };
 
-  if (isInterstitialUrl(url) || titleSegments.every((segment) => isSiteName(segment, page)))
-    return true;
-  // A video can be called "Just a Moment", and a film can have a site of the same name.
+  if (isInterstitialUrl(url)) return true;
+  if (titleSegments.every((segment) => isSiteName(segment, page))) return true;
+  // A declared video may have any title, "Just a Moment" included.
   if (hasSharingTitle && declaresVideo(tags)) return false;
-  if (
-    title === tags.meta.get('og:site_name')?.[0] ||
-    platform.interstitialTitlePattern?.test(title)
-  )
-    return true;
+  if (title === tags.meta.get('og:site_name')?.[0]) return true;
+  if (platform.interstitialTitlePattern?.test(title)) return true;
 
   const hasKnownTitle = titleSegments.some((segment) => INTERSTITIAL_TITLE_PATTERN.test(segment));
   if (hasKnownTitle && !(hasSharingTitle && hasOwnImage)) return true;

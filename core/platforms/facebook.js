@@ -50,7 +50,7 @@ function findPostUrl(url) {
   const group = findCapture(path, /^\/groups\/([^/]+)/);
   if (group) {
     const postId =
-      findCapture(path, /\/(?:posts|permalink)\/(\d+|pfbid\w+)$/) ??
+      findCapture(path, /\/(?:posts|permalink)\/(?:\w+\/)?(\d+|pfbid\w+)$/) ??
       findCapture(getParameter(url, 'multi_permalinks', 'id'), /^(\d+)$/);
     return postId && `${ORIGIN}/groups/${group}/posts/${postId}/`;
   }

@@ -7,9 +7,9 @@ const HOSTNAME_PATTERN = /^(?!\.)[\w.\u00c0-\u1fff\u3040-\ud7ff-]+$|^\[[\da-f:]+
 
 /** Applies RFC 3986 normalization: unreserved characters decoded, other escapes in upper case. */
 function normalizePercentEncoding(text) {
-  // After a stray `%`, a decoded digit could complete a new escape.
-  if (/%(?![\da-f]{2})/i.test(text)) return text;
-  return text.replace(/%[\da-f]{2}/gi, (escape) => {
+  return text.replace(/%(?:[\da-f]{2})?/gi, (escape) => {
+    // A stray `%` is escaped, because a decoded digit after it could complete a new escape.
+    if (escape === '%') return '%25';
     const character = String.fromCharCode(parseInt(escape.slice(1), 16));
     return /[\w.~-]/.test(character) ? character : escape.toUpperCase();
   });

@@ -10,6 +10,8 @@ const POST_PATTERN =
 
 // `NAME on Instagram: "CAPTION"`. The preposition and the quotation marks vary by language.
 const TITLE_PATTERN = /^(.+?) \S{1,4} Instagram(?: ?: ["“„«]? ?(.*?) ?["”“»]?)?$/;
+// `COUNTS - HANDLE on DATE: "CAPTION".`
+const DESCRIPTION_PATTERN = /\d{4}: "(.*)"/;
 
 /** @type {import('./registry.js').Platform} */
 export const instagram = {
@@ -50,9 +52,11 @@ export const instagram = {
     return { src: `${ORIGIN}/p/${id}/embed`, isVertical: true };
   },
 
-  parsePageTitle({ title }) {
+  parsePageTitle({ title, description }) {
     const profileName = findCapture(title, /^([^:]+) \(@[\w.]+\) • /, /^Instagram \w+ by (.+?) • /);
-    if (profileName) return { title: null, authorName: profileName };
+    if (profileName) {
+      return { title: findCapture(description, DESCRIPTION_PATTERN), authorName: profileName };
+    }
 
     const match = TITLE_PATTERN.exec(title);
     return match

@@ -76,7 +76,7 @@ export const tiktok = {
     if (!authorName) return { title: title.replace(/ \| TikTok$/, '') };
 
     const caption = SUMMARY_PATTERN.test(description)
-      ? findCapture(description, /: [“"](.*)[”"]/)
+      ? findCapture(description, /[:.] [“"](.*)[”"]/)
       : description;
     return { title: caption, authorName };
   },

@@ -28,7 +28,7 @@ function findClipSlug(url) {
   if (getHostname(url) !== 'clips.twitch.tv')
     return findCapture(path, /^(?:\/\w+)?\/clip\/([\w-]+)$/);
   if (path === '/embed') return findCapture(getParameter(url, 'clip'), /^([\w-]+)$/);
-  return findCapture(path.replace(/\/edit$/, ''), /^(?:\/\w+)?\/([\w-]+)$/);
+  return findCapture(path.replace(/\/edit$/, ''), /^(?:\/\w+)?\/(?!(?:embed|edit)$)([\w-]+)$/);
 }
 
 function findChannelName(url) {

@@ -15,6 +15,7 @@ export function createAdversarialTexts(length) {
     'closing brackets': `https://example.org/${repeat(')')}`,
     'trailing punctuation': `https://example.org/${repeat('.')}`,
     'interior punctuation': `https://example.org/${repeat('!')}a`,
+    'slug punctuation': `https://example.org/${repeat(`面${'。'.repeat(30)}-a`)}`,
     'nested wrappers': repeat('https://href.li/?'),
     'adjacent text': `https://youtu.be/Pasta10min_${repeat('見&')}`,
   };
