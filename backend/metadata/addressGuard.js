@@ -5,6 +5,14 @@ import { buildConnector } from 'undici';
 
 import { isPublicAddress } from './publicAddress.js';
 
+const FIRST_USER_PORT = 1024;
+const WEB_PORTS = [80, 443];
+
+/** Other system ports belong to mail, SSH and the like. `port` is empty for a scheme's default. */
+function isAllowedPort(port) {
+  return !port || Number(port) >= FIRST_USER_PORT || WEB_PORTS.includes(Number(port));
+}
+
 export class PrivateAddressError extends Error {
   name = 'PrivateAddressError';
   /** Makes `fetchMetadata` stop instead of trying its next source. */
@@ -42,6 +50,9 @@ export function createGuardedConnector({
   });
 
   return function connectToAllowedAddress(options, callback) {
+    if (!isAllowedPort(options.port)) {
+      return callback(new Error(`Port ${options.port} is not a web port.`), null);
+    }
     // Node does not call `lookup` for an IP literal.
     if (isIP(options.hostname) && !isAllowedAddress(options.hostname)) {
       return callback(new PrivateAddressError(), null);

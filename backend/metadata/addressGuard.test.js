@@ -80,3 +80,17 @@ test.each(['internal.test', `[${FORBIDDEN_RECORD.address}]`])(
     expect(api.upstream.requests).toHaveLength(1);
   },
 );
+
+test.each([
+  [25, 0],
+  [80, 1],
+  [443, 1],
+  [8443, 1],
+])('for port %i, makes %i DNS lookups', async (port, expectedCount) => {
+  const resolveHost = jest.fn().mockRejectedValue(new Error('getaddrinfo ENOTFOUND'));
+  api = await startMetadataApi({ handleRequest, guardOptions: { resolveHost } });
+
+  await api.postMetadata(`http://videos.test:${port}/clip`);
+
+  expect(resolveHost).toHaveBeenCalledTimes(expectedCount);
+});

@@ -1,50 +1,73 @@
-import { Agent, fetch } from 'undici';
+import { pipeline } from 'node:stream';
+import { createBrotliDecompress, createUnzip } from 'node:zlib';
+
+import { Agent, request } from 'undici';
 
 import { createGuardedConnector } from './addressGuard.js';
+
+const DECOMPRESSOR_FACTORIES = new Map([
+  ['gzip', createUnzip],
+  ['deflate', createUnzip],
+  ['br', createBrotliDecompress],
+]);
+const ACCEPT_ENCODING = [...DECOMPRESSOR_FACTORIES.keys()].join(', ');
+/** Each chunk is one thread pool task. `fetch` fixes this at 16 KB, which limits throughput. */
+const DECOMPRESSED_CHUNK_BYTES = 128 * 1024;
+
+function getHeader({ headers }, name) {
+  return [headers[name]].flat()[0] ?? null;
+}
+
+/** Some hosts send raw UTF-8 in `Location`, which undici exposes as one character per byte. */
+function encodeLocation(location) {
+  const encodeByte = (byte) => `%${byte.charCodeAt(0).toString(16).toUpperCase()}`;
+  return location?.replace(/[\x80-\xff]/g, encodeByte) ?? null;
+}
+
+/** Stream errors reach whoever iterates the result, so the listeners here ignore them. */
+function decompressBody(response) {
+  const encoding = getHeader(response, 'content-encoding')?.toLowerCase();
+  const createDecompressor = DECOMPRESSOR_FACTORIES.get(encoding);
+  if (!createDecompressor) return response.body.on('error', () => {});
+
+  const decompressor = createDecompressor({ chunkSize: DECOMPRESSED_CHUNK_BYTES });
+  return pipeline(response.body, decompressor, () => {});
+}
+
+/** undici reports an abort only once it has a connection, which a stalled host can delay. */
+function rejectOnAbort(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(signal.reason);
+    signal?.addEventListener('abort', handleAbort);
+    promise.then(resolve, reject).finally(() => signal?.removeEventListener('abort', handleAbort));
+  });
+}
 
 /**
  * Returns the server's outbound HTTP client for user-supplied URLs.
  *
  * @param {Parameters<typeof createGuardedConnector>[0]} [guardOptions]
- * @returns {{ sendRequest: Function, close: () => Promise<void> }} `sendRequest` has the contract
- *   that `fetchMetadata` documents: one GET, with no redirect followed and the body streamed.
+ * @returns {{ sendRequest: import('@tuckreel/core/metadata/lookupClient.js').SendRequest,
+ *   close: () => Promise<void> }}
  */
 export function createHttpClient(guardOptions) {
   const dispatcher = new Agent({ connect: createGuardedConnector(guardOptions) });
 
-  async function sendRequest(url, { signal, headers } = {}) {
-    const response = await fetch(url, { dispatcher, signal, headers, redirect: 'manual' }).catch(
-      (error) => {
-        // `fetch` wraps the guard's and the socket's errors in a generic TypeError.
-        throw error.cause ?? error;
-      },
-    );
-    const reader = response.body?.getReader();
+  async function sendRequest(url, { signal, headers }) {
+    const requestHeaders = { ...headers, 'accept-encoding': ACCEPT_ENCODING };
+    const pendingResponse = request(url, { dispatcher, signal, headers: requestHeaders });
+    const response = await rejectOnAbort(pendingResponse, signal);
+    const body = decompressBody(response);
     return {
-      status: response.status,
-      contentType: response.headers.get('content-type'),
-      location: encodeLocation(response.headers.get('location')),
-      body: readChunks(reader),
+      status: response.statusCode,
+      contentType: getHeader(response, 'content-type'),
+      location: encodeLocation(getHeader(response, 'location')),
+      body,
       cancel() {
-        // Canceling a stream that has already failed rejects with that same failure.
-        reader?.cancel().catch(() => {});
+        body.destroy();
       },
     };
   }
 
   return { sendRequest, close: () => dispatcher.destroy() };
-}
-
-/** Unlike a stream's own iterator, an explicit reader can be canceled during a pending read. */
-async function* readChunks(reader) {
-  if (!reader) return;
-  for (let result = await reader.read(); !result.done; result = await reader.read()) {
-    yield result.value;
-  }
-}
-
-/** Some hosts send raw UTF-8 in `Location`, which `Headers` exposes as one character per byte. */
-function encodeLocation(location) {
-  const encodeByte = (byte) => `%${byte.charCodeAt(0).toString(16).toUpperCase()}`;
-  return location?.replace(/[\x80-\xff]/g, encodeByte) ?? null;
 }

@@ -146,6 +146,7 @@ test.each([
   ['a redirect to a malformed URL', 302, { location: 'http://[' }],
   ['a redirect to another scheme', 302, { location: 'data:text/html,<title>Inline</title>' }],
   ['an authentication challenge', 401, { ...HTML_HEADERS, 'www-authenticate': 'Basic' }],
+  ['an empty gzip body', 304, { ...HTML_HEADERS, 'content-encoding': 'gzip' }],
   ['an error page', 503, HTML_HEADERS],
 ])('returns no title for %s', async (description, status, headers) => {
   const result = await runLookup((request, response) => {
@@ -168,4 +169,22 @@ test('follows a location that contains raw UTF-8', async () => {
   });
 
   expect(result.title).toBe('Accented path');
+});
+
+test('reads a response that repeats its Content-Type header', async () => {
+  const result = await runLookup((request, response) => {
+    response.writeHead(200, { 'content-type': ['text/html', 'text/html'] });
+    response.end(renderPage('Repeated header'));
+  });
+
+  expect(result.title).toBe('Repeated header');
+});
+
+test('keeps the tags of a truncated gzip body', async () => {
+  const result = await runLookup((request, response) => {
+    response.writeHead(200, { ...HTML_HEADERS, 'content-encoding': 'gzip' });
+    response.end(gzipSync(renderPage('Truncated clip')).subarray(0, -8));
+  });
+
+  expect(result.title).toBe('Truncated clip');
 });
