@@ -6,15 +6,28 @@ const DEFAULT_MAX_RESPONSE_BYTES = 1024 * 1024;
  */
 export function createBoundedFetch({ fetch, timeoutMs, maxBytes = DEFAULT_MAX_RESPONSE_BYTES }) {
   return async (url, { method, headers, body }) => {
-    const response = await fetch(url, {
-      method,
-      headers,
-      body,
-      duplex: 'half',
-      redirect: 'error',
-      signal: AbortSignal.timeout(timeoutMs),
+    const controller = new AbortController();
+    const { signal } = controller;
+    const timer = setTimeout(() => {
+      controller.abort(new DOMException(`Request exceeds ${timeoutMs} ms`, 'TimeoutError'));
+    }, timeoutMs);
+    const clearTimer = () => clearTimeout(timer);
+
+    const options = { method, headers, body, signal, duplex: 'half', redirect: 'error' };
+    const response = await fetch(url, options).catch((error) => {
+      clearTimer();
+      throw error;
     });
-    return new Response(response.body?.pipeThrough(createByteLimiter(maxBytes)), response);
+    if (!response.body) {
+      clearTimer();
+      return response;
+    }
+
+    // `fetch` follows its signal through a weak reference, which can be garbage-collected once the
+    // headers have arrived. The pipe therefore takes the signal too.
+    const { readable, writable } = createByteLimiter(maxBytes);
+    response.body.pipeTo(writable, { signal }).then(clearTimer, clearTimer);
+    return new Response(readable, response);
   };
 }
 
