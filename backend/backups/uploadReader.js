@@ -1,14 +1,13 @@
-import { JSONParser } from '@streamparser/json';
 import {
   BACKUP_SCHEMA_VERSION,
   backupEnvelopeSchema,
 } from '@tuckreel/core/schemas/backupEnvelope.js';
 
 import { HttpError } from '../errors.js';
+import { createEnvelopeParser } from './envelopeParser.js';
 
 /**
- * Reads and validates an uploaded backup. Parsing chunk by chunk and discarding each row keeps
- * memory close to the file's size, and does not block the event loop as JSON.parse would.
+ * Reads and validates an uploaded backup.
  *
  * @param {import('node:stream').Readable} body
  * @returns {Promise<{ envelope: object, chunks: Buffer[], byteCount: number }>} The envelope's
@@ -16,11 +15,9 @@ import { HttpError } from '../errors.js';
  */
 export async function readUpload(body) {
   let document;
-  const parser = new JSONParser({ paths: ['$', '$.*.*'] });
-  parser.onValue = ({ value, key, parent, stack }) => {
-    if (stack.length === 0) document = value;
-    else if (stack[1].key !== 'restoredBackups') parent[key] = null;
-  };
+  const parser = createEnvelopeParser((value) => {
+    document = value;
+  });
 
   const chunks = [];
   let byteCount = 0;
@@ -40,7 +37,7 @@ export async function readUpload(body) {
 
 function parseEnvelope(document) {
   if (document === undefined) {
-    throw new HttpError(400, 'invalid_request', 'body is not a complete JSON document');
+    throw new HttpError(400, 'invalid_request', 'body is not a complete JSON backup file');
   }
   if (document?.schemaVersion > BACKUP_SCHEMA_VERSION) {
     throw new HttpError(422, 'backup_newer_version', 'Backup from a newer version');

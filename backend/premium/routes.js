@@ -23,7 +23,8 @@ export async function premiumRoutes(
   });
   const hooks = createAuthorizationHooks(app, { config, driveClient, receipts, sessions });
 
-  // Limits each client address, because even an invalid receipt costs a request to its store.
+  // Checks run in `preParsing`: after every `onRequest` plugin, and before the body is read.
+  // This one limits each client address, because even an invalid receipt costs a store request.
   app.addHook(
     'preParsing',
     app.rateLimit({ max: config.PREMIUM_RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' }),

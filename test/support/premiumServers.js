@@ -15,7 +15,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { startHttpServer } from './httpServer.js';
 import { createTestDatabase } from './postgres.js';
 
-/** Stands for a load balancer: `submitConsent` forwards the callback to one API instance. */
+/** Never contacted: like a load balancer, `submitConsent` forwards the callback to one API instance. */
 const PUBLIC_API_URL = 'https://api.example.test';
 const API_PROCESS_PATH = fileURLToPath(new URL('premiumApiProcess.js', import.meta.url));
 
@@ -23,7 +23,7 @@ const API_PROCESS_PATH = fileURLToPath(new URL('premiumApiProcess.js', import.me
  * Starts a database, the premium fakes and one API instance. The result is that instance, with
  * controls for the fakes and `startApi` for further instances.
  */
-export async function startPremiumServers({ stateDirectory, sendRequest } = {}) {
+export async function startPremiumServers({ sendRequest } = {}) {
   const database = await createTestDatabase();
   const fakesApp = Fastify().setValidatorCompiler(validatorCompiler);
   const fakesServer = await startHttpServer(fakesApp.routing);
@@ -31,7 +31,6 @@ export async function startPremiumServers({ stateDirectory, sendRequest } = {}) 
     appUrl: 'https://app.example.test',
     apiUrl: PUBLIC_API_URL,
     fakesUrl: fakesServer.url,
-    stateDirectory,
   });
   await fakesApp.register(fakes.routes).ready();
   const apiApps = [];

@@ -127,7 +127,7 @@ function getAuthorizationHeader({ receipt, sessionToken }) {
 
 /** Leaves a backup as text, parses an error body, and discards a body that is not JSON. */
 function readDownloadBody(text, headers, status) {
-  if (!headers['content-type']?.startsWith('application/json')) return null;
+  if (!headers.get('content-type')?.startsWith('application/json')) return null;
   return status === 200 ? text : JSON.parse(text);
 }
 
