@@ -75,6 +75,8 @@ module.exports = function createAppConfig({ name, scheme, applicationId, assetDi
           iosShareExtensionName: `Save to ${name}`,
         },
       ],
+      // Android names a font by its file and iOS by its PostScript name, so the two must match.
+      ['expo-font', { fonts: [`${assetDirectory}/fonts`] }],
       ['expo-secure-store', { faceIDPermission: false }],
     ],
   };

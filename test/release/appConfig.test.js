@@ -96,6 +96,10 @@ describe('the iOS release', () => {
   });
 });
 
+test('embeds the fonts in the native projects', () => {
+  expect(releaseConfig.plugins.map((plugin) => plugin[0])).toContain('expo-font');
+});
+
 test('the player page uses the application id as its host', () => {
   expect(new URL(PAGE_BASE_URL).host).toBe(releaseConfig.android.package);
 });
