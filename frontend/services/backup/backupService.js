@@ -56,6 +56,7 @@ export function createBackupService(dependencies) {
     await settings.updateSettings({
       lastBackupAt: createdAt,
       lastBackupRevision: revision,
+      isRestoreOfferPending: false,
       backupRefusalCode: null,
     });
   }
