@@ -29,13 +29,6 @@ export function usePlayer({ url, canonicalUrl, platform }) {
   const [status, setStatus] = useState('idle');
   const isActive = isActiveStatus(status);
 
-  // The screen is reused for another video, which must not start without a tap.
-  const [previousUrl, setPreviousUrl] = useState(canonicalUrl);
-  if (previousUrl !== canonicalUrl) {
-    setPreviousUrl(canonicalUrl);
-    setStatus('idle');
-  }
-
   useEffect(() => {
     if (status !== 'loading') return undefined;
     const timer = setTimeout(() => setStatus('timeout'), PLAYER_TIMEOUT_MS);

@@ -91,5 +91,8 @@ const twitch = {
 
 const facebook = { getParameters: () => ({ autoplay: true }) };
 
+// Instagram's embed does not lay out below this width.
+const instagram = { viewportWidth: 326 };
+
 /** @type {Record<string, Protocol>} */
-export const PROTOCOLS_BY_PLATFORM = { youtube, tiktok, vimeo, x, twitch, facebook, instagram: {} };
+export const PROTOCOLS_BY_PLATFORM = { youtube, tiktok, vimeo, x, twitch, facebook, instagram };

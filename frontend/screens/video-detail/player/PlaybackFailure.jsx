@@ -33,7 +33,7 @@ export function PlaybackFailure({ failure, url, onRetry }) {
         </Text>
       </View>
       <View className="mt-1 flex-row flex-wrap justify-center gap-1">
-        <OpenExternallyButton url={url} className="shrink" />
+        <OpenExternallyButton url={url} />
         {canRetry && <Button label="Try again" variant="text" onPress={onRetry} />}
       </View>
     </View>

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 
@@ -10,6 +11,8 @@ import { ActivePlayer } from './ActivePlayer.jsx';
 import { OpenExternallyButton } from './OpenExternallyButton.jsx';
 import { PlaybackFailure } from './PlaybackFailure.jsx';
 
+const OVERLAY_CLASS = 'absolute inset-0 items-center justify-center px-4';
+
 /** The video's thumbnail, which a tap replaces with the platform's player. */
 export function VideoPlayer({ video }) {
   const player = usePlayer(video);
@@ -18,7 +21,9 @@ export function VideoPlayer({ video }) {
   if (!player.page) {
     return (
       <Thumbnail {...thumbnailProps}>
-        <OpenExternallyButton url={video.url} className="mx-4" />
+        <View className={clsx(OVERLAY_CLASS, thumbnailProps.uri ? 'bg-scrim' : 'bg-panel')}>
+          <OpenExternallyButton url={video.url} />
+        </View>
       </Thumbnail>
     );
   }
@@ -34,8 +39,10 @@ export function VideoPlayer({ video }) {
   return (
     <Touchable aria-label="Play video" onPress={player.startPlayback}>
       <Thumbnail {...thumbnailProps}>
-        <View className="size-[60px] items-center justify-center rounded-full bg-badge">
-          <Icon icon={Play} tone="on-badge" size={26} />
+        <View className={clsx(OVERLAY_CLASS, !thumbnailProps.uri && 'bg-panel')}>
+          <View className="size-[60px] items-center justify-center rounded-full bg-badge">
+            <Icon icon={Play} tone="on-badge" size={26} />
+          </View>
         </View>
       </Thumbnail>
     </Touchable>
