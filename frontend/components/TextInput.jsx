@@ -1,9 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 
 import { useTheme } from '../theme/ThemeContext.js';
-import { IsInSheetContext } from './overlays/IsInSheetContext.js';
+import { SheetContext } from './overlays/SheetContext.js';
 
 // A style object, because BottomSheetTextInput takes no class names.
 const INPUT_STYLE = {
@@ -18,11 +18,21 @@ const INPUT_STYLE = {
 };
 
 /** A themed input without a frame. Inside a sheet, it keeps the sheet above the keyboard. */
-export function TextInput({ style, ...props }) {
+export function TextInput({ autoFocus = false, style, ...props }) {
   const { colors, isDark } = useTheme();
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput;
+  const sheetPhase = useContext(SheetContext);
+  const Input = sheetPhase ? BottomSheetTextInput : NativeTextInput;
+
+  // A sheet that is still opening does not move for the keyboard, so focus waits for it.
+  const inputRef = useRef(null);
+  const shouldFocus = autoFocus && sheetPhase !== 'opening';
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
+
   return (
     <Input
+      ref={inputRef}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}

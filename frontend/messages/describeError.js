@@ -5,6 +5,7 @@ import { MAX_TAG_COUNT, MAX_TAGS_PER_VIDEO } from '@tuckreel/core/tags/tag.js';
 import { formatCount, formatNumber } from './format.js';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+const SERVER_BUSY_MESSAGE = 'The server is busy. Please try again later.';
 
 /** User-facing text by error code. A function receives the error's `details`. */
 const MESSAGES = {
@@ -41,6 +42,8 @@ const MESSAGES = {
   drive_access_revoked: 'Tuckreel no longer has access to your cloud drive. Sign in again.',
   drive_full: 'Your cloud drive is full. Free some space, then back up again.',
   drive_unavailable: "Your cloud drive isn't answering. Please try again later.",
+  backups_unavailable: SERVER_BUSY_MESSAGE,
+  database_unavailable: SERVER_BUSY_MESSAGE,
   drive_not_configured: "Backup isn't available at the moment.",
 
   library_empty: 'There is nothing to back up yet.',

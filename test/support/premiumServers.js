@@ -13,6 +13,7 @@ import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { startHttpServer } from './httpServer.js';
+import { postControl } from './postControl.js';
 import { createTestDatabase } from './postgres.js';
 
 /** Never contacted: like a load balancer, `submitConsent` forwards the callback to one API instance. */
@@ -107,16 +108,6 @@ export async function startPremiumServers({ sendRequest } = {}) {
   }
 
   return { ...(await startApi()), database, fakes, startApi, startApiProcess, stop };
-}
-
-export async function postControl(fakesUrl, name, body) {
-  const response = await fetch(`${fakesUrl}/control/${name}`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(body),
-  });
-  if (!response.ok) throw new Error(`/control/${name} failed: ${await response.text()}`);
-  return response.json();
 }
 
 /** Submits the fake consent page. Resolves to the path and query of the API's callback. */

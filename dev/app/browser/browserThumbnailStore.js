@@ -1,10 +1,17 @@
+import { useDevControls } from '../devControls.js';
 import { devSettings } from '../devSettings.js';
 
 const KEY_PREFIX = 'thumbnails/';
 const THUMBNAIL_HEIGHT = 480;
 const JPEG_QUALITY = 0.7;
+const UNLOADABLE_URI = 'data:,';
+
+/** Stands in for the phone's image cache, which still serves these URLs in airplane mode. */
+const requestedUrls = new Set();
 
 function getRemoteUri(url) {
+  if (useDevControls.getState().isAirplaneMode && !requestedUrls.has(url)) return UNLOADABLE_URI;
+  requestedUrls.add(url);
   return `${devSettings.fakesUrl}/relay/image?url=${encodeURIComponent(url)}`;
 }
 

@@ -19,8 +19,11 @@ export function installBrowserShims() {
   for (const [family, uri] of Object.entries(FONT_FILES)) {
     loadAsync(family, { uri, display: FontDisplay.SWAP });
   }
-  // BottomSheetTextInput calls this method, which react-native-web has only under its old name.
+  // BottomSheetTextInput expects these two methods, which react-native-web lacks.
   TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {
+    return this;
+  };
   // Hides inactive tabs, as on a phone.
   enableScreens();
 }

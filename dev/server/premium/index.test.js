@@ -6,7 +6,8 @@ import { createApiClient } from '@tuckreel/frontend/services/api/apiClient.js';
 
 import { createTestDatabase } from '../../../test/support/postgres.js';
 import { buildBackupText, createDriveSession } from '../../../test/support/premiumRequests.js';
-import { postControl, submitConsentForm } from '../../../test/support/premiumServers.js';
+import { postControl } from '../../../test/support/postControl.js';
+import { submitConsentForm } from '../../../test/support/premiumServers.js';
 import { startDevServers } from '../index.js';
 
 let database;

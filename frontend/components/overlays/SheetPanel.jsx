@@ -1,21 +1,15 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS } from '../../theme/motion.js';
-import { IsInSheetContext } from './IsInSheetContext.js';
+import { SheetContext } from './SheetContext.js';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const TALL_SNAP_POINTS = ['85%'];
-const CONTAINER_STYLE = {
-  position: 'relative',
-  flex: 1,
-  width: '100%',
-  maxWidth: 600,
-  alignSelf: 'center',
-};
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
 // The library's own background and handle announce themselves as sliders to screen readers.
 function Background({ style }) {
@@ -28,41 +22,45 @@ function Handle() {
 
 export function SheetPanel({ isOpen, isTall, onClose, children }) {
   const sheetRef = useRef(null);
+  const [phase, setPhase] = useState('opening');
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
   return (
-    <IsInSheetContext value={true}>
-      <BottomSheet
-        ref={sheetRef}
-        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-        enableDynamicSizing={!isTall}
-        enablePanDownToClose
-        onClose={isOpen ? onClose : undefined}
-        keyboardBehavior={isTall ? 'fillParent' : 'interactive'}
-        keyboardBlurBehavior="restore"
-        animationConfigs={ANIMATION_CONFIG}
-        containerStyle={[CONTAINER_STYLE, { marginTop: insets.top }]}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        {isTall ? (
-          <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
-            {children}
-          </View>
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-4 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
+    <SheetContext value={phase}>
+      <View className="w-full max-w-[600px] flex-1 self-center" style={styles.passThrough}>
+        <BottomSheet
+          ref={sheetRef}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose
+          onChange={() => setPhase('open')}
+          onClose={isOpen ? onClose : undefined}
+          keyboardBehavior={isTall ? 'fillParent' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={insets.top}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+        >
+          {isTall ? (
+            <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
               {children}
             </View>
-          </BottomSheetScrollView>
-        )}
-      </BottomSheet>
-    </IsInSheetContext>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-4 px-4 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </SheetContext>
   );
 }

@@ -54,7 +54,7 @@ export function PaywallScreen({ navigation }) {
             Tuckreel Premium
           </Text>
           <Text tone="muted" className="text-center">
-            Less sorting, and a library that outlives your phone.
+            Less sorting, and nothing to lose.
           </Text>
         </View>
         <ListGroup>

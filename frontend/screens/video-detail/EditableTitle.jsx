@@ -1,4 +1,5 @@
 import { getAutomaticTitle } from '@tuckreel/core/videos/video.js';
+import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { TextField } from '../../components/TextField.jsx';
 
 export function EditableTitle({ video, fieldProps, discardDraft }) {
   const [isEditing, setIsEditing] = useState(false);
+  const stopEditing = () => setIsEditing(false);
 
   function startEditing() {
     discardDraft();
@@ -26,7 +28,10 @@ export function EditableTitle({ video, fieldProps, discardDraft }) {
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
         onFocus={() => setIsEditing(true)}
-        onBlur={() => setIsEditing(false)}
+        onBlur={stopEditing}
+        trailing={
+          <IconButton label="Finish editing" icon={Check} tone="accent" onPress={stopEditing} />
+        }
       />
     );
   }

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 
 import { getTagTint } from '../../../components/tags/getTagTint.js';
@@ -5,27 +6,33 @@ import { TagDot } from '../../../components/tags/TagDot.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useTagsById } from '../../../hooks/useTags.js';
 
-const MAX_CHIP_COUNT = 3;
+// An ellipsis would save no room on names this short, so only the longer ones shrink.
+const SHORT_NAME_PATTERN = /^[ -~]{1,5}$/;
 
-export function CardTags({ tagIds }) {
+export function CardTags({ tagIds, maxChipCount }) {
   const tags = useTagsById(tagIds);
   return (
-    <View className="flex-row items-center gap-[3px]">
-      {tags.slice(0, MAX_CHIP_COUNT).map((tag) => (
-        <View
-          key={tag.id}
-          className="min-w-[40px] shrink flex-row items-center gap-[3px] rounded-full px-[5px] py-0.5"
-          style={{ backgroundColor: getTagTint(tag.color) }}
-        >
-          <TagDot color={tag.color} size={6} />
-          <Text variant="smallChip" numberOfLines={1} className="shrink">
-            {tag.name}
-          </Text>
-        </View>
-      ))}
-      {tags.length > MAX_CHIP_COUNT && (
+    <View className="flex-row items-center gap-0.5">
+      <View className="shrink flex-row gap-[3px] overflow-hidden rounded-full">
+        {tags.slice(0, maxChipCount).map((tag) => (
+          <View
+            key={tag.id}
+            className={clsx(
+              'flex-row items-center gap-[3px] rounded-full py-0.5 pl-1 pr-[5px]',
+              !SHORT_NAME_PATTERN.test(tag.name) && 'min-w-[44px] shrink',
+            )}
+            style={{ backgroundColor: getTagTint(tag.color) }}
+          >
+            <TagDot color={tag.color} size={6} />
+            <Text variant="smallChip" numberOfLines={1} className="shrink">
+              {tag.name}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {tags.length > maxChipCount && (
         <Text variant="smallChip" tone="muted">
-          +{tags.length - MAX_CHIP_COUNT}
+          +{tags.length - maxChipCount}
         </Text>
       )}
     </View>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 
 import { CardThumbnail } from '../../../components/CardThumbnail.jsx';
 import { CheckMark } from '../../../components/CheckMark.jsx';
@@ -14,18 +13,13 @@ import {
   toggleSelection,
   useSelectionStore,
 } from '../../../store/selectionStore.js';
+import { CardPressable } from './CardPressable.jsx';
 import { CardTags } from './CardTags.jsx';
-import { useCardHeights } from './useCardHeights.js';
 
-const LONG_PRESS_DELAY_MS = 400;
-
-const getPressStyle = ({ pressed }) => ({ opacity: pressed ? 0.6 : 1 });
-
-export function VideoCard({ video }) {
+export function VideoCard({ video, layout }) {
   const navigation = useNavigation();
   const { triggerHaptic } = useDevice();
   const thumbnail = useThumbnail(video);
-  const { titleHeight, detailsHeight } = useCardHeights();
   const isSelecting = useSelectionStore(selectIsSelecting);
   const isSelected = useSelectionStore((state) => state.selectedIds.has(video.id));
 
@@ -40,14 +34,12 @@ export function VideoCard({ video }) {
   }
 
   return (
-    <Pressable
+    <CardPressable
       testID="video-card"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
       onPress={handlePress}
       onLongPress={handleLongPress}
-      delayLongPress={LONG_PRESS_DELAY_MS}
-      style={getPressStyle}
     >
       <CardThumbnail platform={video.platform} {...thumbnail}>
         {isSelected && <View className="absolute inset-0 rounded-xl border-[3px] border-accent" />}
@@ -57,15 +49,17 @@ export function VideoCard({ video }) {
           </View>
         )}
       </CardThumbnail>
-      <View className="gap-1 pt-2" style={{ height: detailsHeight }}>
-        <View style={{ minHeight: titleHeight }}>
+      <View className="gap-1 pt-2" style={{ height: layout.detailsHeight }}>
+        <View style={{ minHeight: layout.titleHeight }}>
           <VideoTitle video={video} variant="cardTitle" />
         </View>
-        {video.tagIds.length > 0 && <CardTags tagIds={video.tagIds} />}
+        {video.tagIds.length > 0 && (
+          <CardTags tagIds={video.tagIds} maxChipCount={layout.maxChipCount} />
+        )}
         <Text variant="caption" tone="muted">
           {capitalizeText(formatDay(video.createdAt))}
         </Text>
       </View>
-    </Pressable>
+    </CardPressable>
   );
 }

@@ -3,19 +3,17 @@ import { View } from 'react-native';
 
 import { Thumbnail } from '../../../components/Thumbnail.jsx';
 import { useVideo } from '../../../hooks/useVideos.js';
-import { useCardHeights } from './useCardHeights.js';
 import { VideoCard } from './VideoCard.jsx';
 
 /** One grid cell. It has a card's height while its video loads, so the grid does not shift. */
-export const VideoCell = memo(function VideoCell({ videoId }) {
+export const VideoCell = memo(function VideoCell({ videoId, layout }) {
   const { data: video } = useVideo(videoId);
-  const { detailsHeight } = useCardHeights();
   return (
     <View className="p-2">
       {video ? (
-        <VideoCard video={video} />
+        <VideoCard video={video} layout={layout} />
       ) : (
-        <View style={{ paddingBottom: detailsHeight }}>
+        <View style={{ paddingBottom: layout.detailsHeight }}>
           <Thumbnail className="rounded-xl" />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button.jsx';
@@ -9,15 +9,14 @@ import { EmptyState } from '../../../components/EmptyState.jsx';
 import { QueryStatus } from '../../../components/QueryStatus.jsx';
 import { useVideoIds } from '../../../hooks/useVideos.js';
 import { clearFilter, useFilterStore } from '../../../store/filterStore.js';
-import { getColumnCount } from './gridLayout.js';
+import { getGridLayout, GRID_GAP } from './gridLayout.js';
 import { VideoCell } from './VideoCell.jsx';
 
 // The bottom padding keeps the last row clear of the Add button.
-const CONTENT_STYLE = { paddingHorizontal: 8, paddingBottom: 80 };
+const CONTENT_STYLE = { paddingHorizontal: GRID_GAP / 2, paddingBottom: 80 };
 // Left on, it would keep a newly saved video above the viewport.
 const SCROLL_ANCHORING = { disabled: true };
 
-const renderCell = ({ item: videoId }) => <VideoCell videoId={videoId} />;
 const getCellKey = (videoId) => videoId;
 
 export function VideoGrid() {
@@ -26,6 +25,11 @@ export function VideoGrid() {
   const { data: videoIds, hasNextPage, fetchNextPage } = videoIdsQuery;
   const { fontScale } = useWindowDimensions();
   const [gridWidth, setGridWidth] = useState(0);
+  const layout = useMemo(() => getGridLayout(gridWidth, fontScale), [gridWidth, fontScale]);
+  const renderCell = useCallback(
+    ({ item: videoId }) => <VideoCell videoId={videoId} layout={layout} />,
+    [layout],
+  );
 
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -36,6 +40,7 @@ export function VideoGrid() {
 
   return (
     <View
+      testID="video-grid-frame"
       className="flex-1"
       onLayout={(event) => setGridWidth(event.nativeEvent.layout.width || gridWidth)}
     >
@@ -46,7 +51,7 @@ export function VideoGrid() {
           data={videoIds}
           renderItem={renderCell}
           keyExtractor={getCellKey}
-          numColumns={getColumnCount(gridWidth, fontScale)}
+          numColumns={layout.columnCount}
           contentContainerStyle={CONTENT_STYLE}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
