@@ -1,9 +1,10 @@
 import { create } from 'zustand';
 
 const EMPTY_FILTER = { searchText: '', platform: null, tagIds: [], includesUntagged: false };
+const DEFAULT_FILTER = { ...EMPTY_FILTER, sortOrder: 'newest' };
 
 /** Holds the Library's `VideoFilter`. */
-export const useFilterStore = create(() => ({ ...EMPTY_FILTER, sortOrder: 'newest' }));
+export const useFilterStore = create(() => ({ ...DEFAULT_FILTER }));
 
 export function updateFilter(values) {
   useFilterStore.setState(values);
@@ -16,7 +17,7 @@ export function clearFilter() {
 
 /** Clears the search and the filters, and sorts newest first. */
 export function resetFilter() {
-  updateFilter(useFilterStore.getInitialState());
+  updateFilter(DEFAULT_FILTER);
 }
 
 export function filterByTag(tagId) {

@@ -50,9 +50,7 @@ export function VideoCard({ video, layout }) {
         )}
       </CardThumbnail>
       <View className="gap-1 pt-2" style={{ height: layout.detailsHeight }}>
-        <View style={{ minHeight: layout.titleHeight }}>
-          <VideoTitle video={video} variant="cardTitle" />
-        </View>
+        <VideoTitle video={video} variant="cardTitle" reservedHeight={layout.titleHeight} />
         {video.tagIds.length > 0 && (
           <CardTags tagIds={video.tagIds} maxChipCount={layout.maxChipCount} />
         )}
