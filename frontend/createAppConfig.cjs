@@ -26,6 +26,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
  * differ in `applicationId` and `scheme`. `assetDirectory` is relative to the variant's project root.
  */
 module.exports = function createAppConfig({ name, scheme, applicationId, assetDirectory }) {
+  const extensionName = `Save to ${name}`;
   return {
     name,
     slug: scheme,
@@ -72,9 +73,11 @@ module.exports = function createAppConfig({ name, scheme, applicationId, assetDi
             NSExtensionActivationSupportsWebURLWithMaxCount: 1,
           },
           // Also names the Xcode target. The plugin skips the extension if it equals the app's name.
-          iosShareExtensionName: `Save to ${name}`,
+          iosShareExtensionName: extensionName,
         },
       ],
+      require.resolve('./config-plugins/withAndroidShareDelivery.cjs'),
+      [require.resolve('./config-plugins/withIosLinkPriority.cjs'), { extensionName }],
       // Android names a font by its file and iOS by its PostScript name, so the two must match.
       ['expo-font', { fonts: [`${assetDirectory}/fonts`] }],
       ['expo-secure-store', { faceIDPermission: false }],
