@@ -46,6 +46,10 @@ test.each([
   ['truncated JSON', VALID_TEXT.slice(0, -20)],
   ['JSON of another shape', 'null'],
   [
+    'a link without a host',
+    buildBackupText({ videos: [{ ...buildBackupVideo('a'), url: 'https://' }] }),
+  ],
+  [
     'a script link',
     buildBackupText({ videos: [buildBackupVideo('a', { url: 'javascript:alert(1)' })] }),
   ],

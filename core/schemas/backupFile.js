@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_URL_LENGTH, readSharedLink } from '../links/index.js';
+import { readSharedLink } from '../links/index.js';
 import { PLATFORM_IDS } from '../platforms/index.js';
 import { tagInputSchema } from '../tags/tag.js';
 import { backupEnvelopeSchema } from './backupEnvelope.js';
@@ -19,7 +19,7 @@ const linkSchema = httpUrlSchema
 const videoSchema = z
   .object({
     id: idSchema,
-    url: httpUrlSchema.refine((url) => Array.from(url).length <= MAX_URL_LENGTH),
+    url: httpUrlSchema.refine((url) => !readSharedLink(url).error, 'Invalid link'),
     canonicalUrl: linkSchema,
     title: z.string().min(1),
     titleEdited: z.boolean().default(false),

@@ -44,13 +44,21 @@ export function getSuggestionScore(confidence, { acceptCount = 0, rejectCount = 
  * @param {object[]} context.nameRejections The same, for names that are not tags.
  */
 export function rankSuggestions(suggestions, { tags, videoTagIds, habits, nameRejections }) {
+  // After a tag merge, two suggestions can stand for one tag.
+  const excludedKeys = new Set(
+    suggestions
+      .filter(({ status }) => status !== 'open')
+      .map(({ tagName }) => getSuggestionKey(tagName)),
+  );
   const rankedSuggestions = [];
-  for (const { id, tagName, confidence, status } of suggestions) {
+  for (const { id, tagName, confidence } of suggestions) {
     const tag = findSuggestedTag(tags, tagName);
-    if (status !== 'open' || videoTagIds.includes(tag?.id)) continue;
+    const key = getSuggestionKey(tagName);
+    if (excludedKeys.has(key) || videoTagIds.includes(tag?.id)) continue;
+    excludedKeys.add(key);
     const habit = tag
       ? habits.find(({ tagId }) => tagId === tag.id)
-      : nameRejections.find(({ suggestionKey }) => suggestionKey === getSuggestionKey(tagName));
+      : nameRejections.find(({ suggestionKey }) => suggestionKey === key);
     const score = getSuggestionScore(confidence, habit);
     rankedSuggestions.push({ id, tagName: tag?.name ?? tagName, score });
   }

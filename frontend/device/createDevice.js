@@ -5,6 +5,7 @@ import * as Linking from 'expo-linking';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createApiClient } from '../services/api/apiClient.js';
+import { applyNativeTheme } from './applyNativeTheme.js';
 import { appState } from './appState.js';
 import { authBrowser } from './authBrowser.js';
 import { billing } from './billing.js';
@@ -21,13 +22,14 @@ import { thumbnailStore } from './thumbnailStore.js';
 /** @typedef {ReturnType<typeof createDevice>} Device Everything outside the app's own code. */
 
 export const APP_VERSION = Constants.expoConfig.version;
-export const DATABASE_NAME = 'tuckreel.db';
+const DATABASE_NAME = 'tuckreel.db';
 
 /** Returns the phone's real services. None of them starts before it is first used. */
 export function createDevice({ apiUrl, crashReporter }) {
   return {
     api: createApiClient({ baseUrl: apiUrl }),
     appVersion: APP_VERSION,
+    applyNativeTheme,
     appState,
     authBrowser,
     billing,

@@ -4,14 +4,15 @@ export function createNetwork() {
   // By default NetInfo probes a third-party address to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   // Assumed until the first event. Work that starts on a wrong assumption counts as interrupted.
-  let isConnected = true;
+  let state = { isConnected: true, type: 'unknown' };
 
   return {
-    isOnline: () => isConnected,
+    isOnline: () => state.isConnected !== false,
+    getConnectionType: () => state.type,
 
     subscribe(listener) {
-      return NetInfo.addEventListener((state) => {
-        isConnected = state.isConnected !== false;
+      return NetInfo.addEventListener((nextState) => {
+        state = nextState;
         listener();
       });
     },

@@ -5,6 +5,7 @@ import { MAX_TAG_COUNT, MAX_TAGS_PER_VIDEO } from '@tuckreel/core/tags/tag.js';
 import { formatCount, formatNumber } from './format.js';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+const SUBSCRIPTION_CHECK_MESSAGE = "Your subscription couldn't be checked. Please try again later.";
 const SERVER_BUSY_MESSAGE = 'The server is busy. Please try again later.';
 
 /** User-facing text by error code. A function receives the error's `details`. */
@@ -30,7 +31,12 @@ const MESSAGES = {
   purchases_unavailable: 'Purchases are not available in this build.',
   no_purchases: 'No purchases to restore.',
   store_failed: "The store couldn't complete that. Check your connection and try again.",
+  app_store_unavailable: SUBSCRIPTION_CHECK_MESSAGE,
+  app_store_not_configured: SUBSCRIPTION_CHECK_MESSAGE,
+  google_play_unavailable: SUBSCRIPTION_CHECK_MESSAGE,
+  google_play_not_configured: SUBSCRIPTION_CHECK_MESSAGE,
 
+  canceled: 'The download was cancelled.',
   network_error: "Can't reach the server. Check your connection and try again.",
   timeout: 'The server took too long to answer. Please try again.',
   rate_limited: 'Too many requests. Wait a minute and try again.',

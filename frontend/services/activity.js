@@ -7,13 +7,15 @@ import { createNanoEvents } from 'nanoevents';
 export function createActivityMonitor({ network, appState }) {
   const events = createNanoEvents();
   const isActive = () => network.isOnline() && appState.isForeground();
-  let wasActive = isActive();
+  const getActiveConnection = () => (isActive() ? network.getConnectionType() : null);
+  let activeConnection = getActiveConnection();
   let interruptionCount = 0;
 
   function handleStateChange() {
-    if (isActive() === wasActive) return;
-    wasActive = isActive();
-    if (wasActive) events.emit('resume');
+    if (getActiveConnection() === activeConnection) return;
+    activeConnection = getActiveConnection();
+    // A switch from captive Wi-Fi to mobile data is a resume, with no offline period before it.
+    if (activeConnection) events.emit('resume');
     else interruptionCount += 1;
   }
   network.subscribe(handleStateChange);

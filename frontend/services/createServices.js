@@ -80,6 +80,6 @@ export function createServices(device) {
     library: createLibraryService(common),
     tags: createTagService(common),
     restore: createRestoreService({ ...common, drive, saving }),
-    erase: createEraseService({ ...common, drive, premium }),
+    erase: createEraseService({ ...common, drive }),
   };
 }

@@ -6,7 +6,8 @@ export function createSettingsService({ database, clock }) {
     /** Returns the settings record. `isPremium` is false once the cached entitlement expires. */
     async getSettings() {
       const settings = await database.read(getSettings);
-      return { ...settings, isPremium: isEntitled(settings, clock.getTime()) };
+      const isPremium = isEntitled(settings, clock.getTime());
+      return { ...settings, isPremium, isEntitlementStale: settings.isPremium && !isPremium };
     },
 
     updateSettings: (values) =>

@@ -8,10 +8,11 @@ import { getSettings } from '../database/repositories/settings.js';
 import { countVideos } from '../database/repositories/videos.js';
 import { ServiceError } from '../ServiceError.js';
 
+const RETRIED_ERROR_CODES = ['network_error', 'timeout', 'rate_limited'];
 const UPLOAD_RETRY_OPTIONS = {
   retries: 2,
   minTimeout: 500,
-  shouldRetry: ({ error }) => error.status === null || error.status === 429 || error.status >= 500,
+  shouldRetry: ({ error }) => RETRIED_ERROR_CODES.includes(error.code) || error.status >= 500,
 };
 
 async function readSnapshot(connection) {
@@ -24,18 +25,24 @@ export function createBackupService(dependencies) {
   const { database, api, settings, premium, drive, runExclusively, clock, appVersion } =
     dependencies;
 
-  async function uploadBackup(backupText, sessionToken) {
+  async function uploadBackup(backupText, requestOptions) {
     try {
-      await api.uploadBackup(backupText, { sessionToken });
+      await api.uploadBackup(backupText, requestOptions);
     } catch (error) {
       if (error.code !== 'premium_required') throw error;
       // The receipt bound to the session expires with each subscription period.
-      await api.renewSessionReceipt(await premium.getReceipt(), { sessionToken });
-      await api.uploadBackup(backupText, { sessionToken });
+      await api.renewSessionReceipt(await premium.getReceipt(), requestOptions);
+      await api.uploadBackup(backupText, requestOptions);
     }
   }
 
-  async function createBackup() {
+  /** Raises the banner for an error that a later attempt would meet again. */
+  async function recordFailure({ status, code }) {
+    if (status === 403) await settings.updateSettings({ autoBackup: false, backupErrorCode: code });
+    if (status === 402 || status === 413) await settings.updateSettings({ backupErrorCode: code });
+  }
+
+  async function createBackup(signal) {
     if (!(await premium.checkIsPremium())) throw new ServiceError('premium_required');
     const { library, revision, ...header } = await database.read(readSnapshot);
     if (library.videos.length === 0) throw new ServiceError('library_empty');
@@ -45,44 +52,41 @@ export function createBackupService(dependencies) {
     try {
       // Every retry sends the same text, which the server recognizes as one backup.
       await drive.callWithSession((sessionToken) =>
-        pRetry(() => uploadBackup(backupText, sessionToken), UPLOAD_RETRY_OPTIONS),
+        pRetry(() => uploadBackup(backupText, { sessionToken, signal }), UPLOAD_RETRY_OPTIONS),
       );
     } catch (error) {
-      if (error.status === 403) {
-        await settings.updateSettings({ autoBackup: false, backupRefusalCode: error.code });
-      }
+      await recordFailure(error);
       throw error;
     }
     await settings.updateSettings({
       lastBackupAt: createdAt,
       lastBackupRevision: revision,
       isRestoreOfferPending: false,
-      backupRefusalCode: null,
+      backupErrorCode: null,
     });
   }
 
   async function checkAutoBackupIsDue(connection) {
-    const { autoBackup, lastBackupAt, lastBackupRevision } = await getSettings(connection);
-    if (!autoBackup) return false;
+    const { autoBackup, isDriveConnected, lastBackupAt, lastBackupRevision } =
+      await getSettings(connection);
+    if (!autoBackup || !isDriveConnected) return false;
     // The absolute value keeps a backup dated in the future from blocking all later ones.
     const isRecent = Math.abs(clock.getTime() - (lastBackupAt ?? 0)) < millisecondsInDay;
     const hasChanged = (await getRevision(connection)) !== lastBackupRevision;
     return !isRecent && hasChanged && (await countVideos(connection)) > 0;
   }
 
-  const backUpNow = () => runExclusively('backup', createBackup);
-
   async function runAutoBackup() {
     if (!(await database.read(checkAutoBackupIsDue))) return;
     if (!(await premium.checkIsPremium())) return;
     if (await drive.checkRestoreOffer()) return;
-    await backUpNow();
+    await runExclusively('auto_backup', createBackup);
   }
 
   return {
-    backUpNow,
+    backUpNow: () => runExclusively('backup', createBackup),
     runAutoBackup,
-    setAutoBackup: (autoBackup) => settings.updateSettings({ autoBackup, backupRefusalCode: null }),
-    dismissRefusal: () => settings.updateSettings({ backupRefusalCode: null }),
+    setAutoBackup: (autoBackup) => settings.updateSettings({ autoBackup, backupErrorCode: null }),
+    dismissError: () => settings.updateSettings({ backupErrorCode: null }),
   };
 }

@@ -39,14 +39,14 @@ describe('Back up now', () => {
   test.each(['drive_full', 'drive_access_revoked'])('turns auto-backup off on %s', async (code) => {
     app.api.setRefusal(code);
     await expect(backUpNow()).rejects.toMatchObject({ code });
-    expect(await app.getSettings()).toMatchObject({ autoBackup: false, backupRefusalCode: code });
+    expect(await app.getSettings()).toMatchObject({ autoBackup: false, backupErrorCode: code });
   });
 
   test('retries an unavailable drive with the same file and leaves auto-backup on', async () => {
     app.api.setRefusal('drive_unavailable');
     await expect(backUpNow()).rejects.toMatchObject({ code: 'drive_unavailable' });
     expect(getUploads()).toEqual(Array(3).fill(getUploads()[0]));
-    expect(await app.getSettings()).toMatchObject({ autoBackup: true, backupRefusalCode: null });
+    expect(await app.getSettings()).toMatchObject({ autoBackup: true, backupErrorCode: null });
   });
 
   test("renews the session's expired receipt", async () => {
@@ -99,6 +99,23 @@ describe('auto-backup', () => {
     await releaseUploads();
     await reopenAfter(millisecondsInDay);
     expect(getUploads()).toHaveLength(2);
+  });
+
+  test('is aborted by an erase', async () => {
+    app.api.setDelay(millisecondsInDay);
+    await app.services.drive.dismissRestoreOffer();
+    await app.restart();
+    app.api.setDelay(0);
+    await app.services.erase.eraseAllData();
+    expect(getUploads()).toHaveLength(1);
+    expect(await app.findVideos()).toEqual([]);
+  });
+
+  test.each(['backup_too_large', 'sign_in_required'])('reports %s and stays on', async (code) => {
+    await app.services.drive.dismissRestoreOffer();
+    app.api.setRefusal(code);
+    await app.restart();
+    expect(await app.getSettings()).toMatchObject({ autoBackup: true, backupErrorCode: code });
   });
 
   test('pauses with its toggle kept after a lapse', async () => {

@@ -31,7 +31,7 @@ export function createDriveService(dependencies) {
     await updateSettings(transaction, {
       installId: installId ?? crypto.generateId(),
       isDriveConnected: true,
-      backupRefusalCode: null,
+      backupErrorCode: null,
     });
     if (accountEmailHash === driveAccountEmailHash) return;
     await updateSettings(transaction, {
@@ -64,16 +64,24 @@ export function createDriveService(dependencies) {
     await removeSessionToken();
   }
 
+  async function handleRejectedSession(sessionToken, backupErrorCode) {
+    // The user may have disconnected, erased or signed in again since the request began.
+    if (sessionToken !== (await secureStore.getItem(SESSION_TOKEN_KEY))) return;
+    await settings.updateSettings({ backupErrorCode });
+    if (backupErrorCode === 'drive_access_revoked')
+      await settings.updateSettings({ autoBackup: false });
+    await clearLocalSession();
+  }
+
   /** Calls `sendRequest(sessionToken)`, and signs out locally when the session is unusable. */
   async function callWithSession(sendRequest) {
+    const sessionToken = await secureStore.getItem(SESSION_TOKEN_KEY);
     try {
-      const sessionToken = await secureStore.getItem(SESSION_TOKEN_KEY);
       if (!sessionToken) throw new ServiceError('sign_in_required');
       return await sendRequest(sessionToken);
     } catch (error) {
       if (error.code === 'sign_in_required' || error.code === 'drive_access_revoked') {
-        await settings.updateSettings({ autoBackup: false, backupRefusalCode: error.code });
-        await clearLocalSession();
+        await handleRejectedSession(sessionToken, error.code);
       }
       throw error;
     }
@@ -83,7 +91,7 @@ export function createDriveService(dependencies) {
   async function disconnect() {
     const sessionToken = await secureStore.getItem(SESSION_TOKEN_KEY);
     if (sessionToken) await api.deleteSession({ sessionToken });
-    await settings.updateSettings({ autoBackup: false, backupRefusalCode: null });
+    await settings.updateSettings({ autoBackup: false, backupErrorCode: null });
     await clearLocalSession();
   }
 

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
+import { holdCalls } from '../../../test/support/app/fakeDevice.js';
 import { TestApp } from '../../../test/support/app/TestApp.js';
 
 let app;
@@ -61,4 +62,15 @@ test('discards a token that a new database finds in the keychain', async () => {
   app.sqlite = new Sqlite(':memory:');
   await app.restart();
   expect(app.device.secureStore.items.size).toBe(0);
+});
+
+test('keeps a new session when a request of the previous one is rejected late', async () => {
+  await drive.signIn();
+  const releaseRequests = holdCalls(app.api, 'listBackups');
+  const lateResult = Promise.allSettled([drive.listBackups()]);
+  await drive.disconnect();
+  await drive.signIn();
+  await releaseRequests();
+  expect(await lateResult).toMatchObject([{ reason: { status: 401 } }]);
+  expect((await app.getSettings()).isDriveConnected).toBe(true);
 });

@@ -6,11 +6,12 @@ import { mergeVideoVersions } from '@tuckreel/core/videos/mergeVideos.js';
 
 import { clearLibrary, getLibrary } from '../database/repositories/library.js';
 import { getSettings, updateSettings } from '../database/repositories/settings.js';
+import { attachThumbnailPaths, detachThumbnailPaths } from '../database/repositories/thumbnails.js';
 import { ServiceError } from '../ServiceError.js';
 import { writeMergedLibrary } from './writeMergedLibrary.js';
 
 /** The part of the progress bar that the download fills; writing rows fills the rest. */
-const DOWNLOAD_PROGRESS_SHARE = 0.3;
+export const DOWNLOAD_PROGRESS_SHARE = 0.3;
 
 function readBackup(backupText) {
   const { backup, error, cause } = parseBackup(backupText);
@@ -32,9 +33,9 @@ async function recordRestoredBackup(transaction, { installId, createdAt }) {
 export function createRestoreService(dependencies) {
   const { database, api, drive, saving, filePicker, runExclusively, crypto } = dependencies;
 
-  async function downloadBackup(backupId, onProgress) {
+  async function downloadBackup(backupId, { onProgress, signal }) {
     const backupText = await drive.callWithSession((sessionToken) =>
-      api.downloadBackup(backupId, { sessionToken, onProgress }),
+      api.downloadBackup(backupId, { sessionToken, onProgress, signal }),
     );
     return readBackup(backupText);
   }
@@ -52,22 +53,47 @@ export function createRestoreService(dependencies) {
     return summarizeRestore(mergedLibrary, diff);
   }
 
-  async function restoreSource(source, { mode, onProgress = () => {} }) {
+  async function replaceLibrary(transaction, backup, { keptVideoIds, onProgress }) {
+    // A stored thumbnail may be the only copy left once its URL has expired.
+    const restoredUrls = new Set(backup.library.videos.map((video) => video.canonicalUrl));
+    const thumbnailRows = await detachThumbnailPaths(transaction, restoredUrls);
+    await clearLibrary(transaction, keptVideoIds);
+    const summary = await mergeBackup(transaction, backup, onProgress);
+    await attachThumbnailPaths(transaction, thumbnailRows);
+    return summary;
+  }
+
+  /** Runs `task(videoIds)` with a set that collects every video shared in the meantime. */
+  async function trackSharedVideos(task) {
+    const videoIds = new Set();
+    const unsubscribeFromSaves = saving.onSave((videoId) => videoIds.add(videoId));
+    const unsubscribeFromCommits = database.onCommit((changes) => {
+      for (const { type, removedId, replacementId } of changes) {
+        if (type === 'videosMerged' && videoIds.has(removedId)) videoIds.add(replacementId);
+      }
+    });
+    try {
+      return await task(videoIds);
+    } finally {
+      unsubscribeFromSaves();
+      unsubscribeFromCommits();
+    }
+  }
+
+  function restoreSource(source, { mode, onProgress = () => {}, signal }) {
     const reportDownload = (fraction) => onProgress(fraction * DOWNLOAD_PROGRESS_SHARE);
     const reportWrite = (fraction) =>
       onProgress(DOWNLOAD_PROGRESS_SHARE + fraction * (1 - DOWNLOAD_PROGRESS_SHARE));
 
-    const sharedVideoIds = new Set();
-    const unsubscribe = saving.onSave((videoId) => sharedVideoIds.add(videoId));
-    try {
-      const backup = source.backup ?? (await downloadBackup(source.id, reportDownload));
-      return await database.write(async (transaction) => {
-        if (mode === 'replace') await clearLibrary(transaction, sharedVideoIds);
-        return mergeBackup(transaction, backup, reportWrite);
-      });
-    } finally {
-      unsubscribe();
-    }
+    return trackSharedVideos(async (keptVideoIds) => {
+      const backup =
+        source.backup ?? (await downloadBackup(source.id, { onProgress: reportDownload, signal }));
+      return database.write((transaction) =>
+        mode === 'replace'
+          ? replaceLibrary(transaction, backup, { keptVideoIds, onProgress: reportWrite })
+          : mergeBackup(transaction, backup, reportWrite),
+      );
+    });
   }
 
   return {
@@ -75,7 +101,8 @@ export function createRestoreService(dependencies) {
      * Restores in one transaction and resolves with a summary.
      *
      * @param {{ id: string } | { backup: object }} source A drive backup or a picked file.
-     * @param {{ mode: 'replace' | 'merge', onProgress?: (fraction: number) => void }} options
+     * @param {{ mode: 'replace' | 'merge', onProgress?: (fraction: number) => void, signal?: AbortSignal }} options
+     *   `signal` cancels the download.
      */
     restoreBackup: (source, options) =>
       runExclusively('restore', () => restoreSource(source, options)),

@@ -88,6 +88,28 @@ describe('Replace', () => {
     },
   );
 
+  test('keeps a video into which a short link shared during the download was merged', async () => {
+    const source = await storeDriveBackup(OTHER_LIBRARY_TEXT);
+    const releaseDownloads = holdCalls(app.api, 'downloadBackup');
+    const restore = replaceLibrary(source);
+    await app.addVideo({ url: 'https://t.co/abc123', resolvedUrl: getVideoUrl('local') });
+    await releaseDownloads();
+    await restore;
+    expect(await app.findVideos()).toMatchObject([{ id: videoId }, { id: 'remote' }]);
+  });
+
+  test('keeps the stored thumbnail of a video that it restores', async () => {
+    const url = 'https://www.instagram.com/p/C4fPick1ngA/';
+    await app.addVideo({ url, thumbnailUrl: 'https://cdn.example/1.jpg' });
+    await restoreText(
+      app,
+      buildBackupText({ videos: [buildBackupVideo('remote', { url })] }),
+      'replace',
+    );
+    const { thumbnailPath } = await app.getVideo('remote');
+    expect(app.device.thumbnailStore.urlsByPath.has(thumbnailPath)).toBe(true);
+  });
+
   test('reports increasing progress that ends at 1', async () => {
     const fractions = [];
     await restoreText(app, OTHER_LIBRARY_TEXT, 'replace', (fraction) => fractions.push(fraction));
@@ -171,9 +193,9 @@ describe('Merge', () => {
     });
   });
 
-  test('looks up a video that was still pending in the backup', async () => {
+  test.each(['pending', 'failed'])('looks up a %s video that has no title', async (metaStatus) => {
     app.api.setMetadata(getVideoUrl('remote'), { title: 'Looked up' });
-    await mergeBackup({ videos: [buildBackupVideo('remote', { metaStatus: 'pending' })] });
+    await mergeBackup({ videos: [buildBackupVideo('remote', { metaStatus })] });
     await flushPromises();
     expect((await app.getVideo('remote')).title).toBe('Looked up');
   });

@@ -13,8 +13,8 @@ const BATCH_SIZE = 2000;
  * @param {import('@tuckreel/core/backup/diffLibraries.js').LibraryDiff} diff
  */
 export async function writeMergedLibrary(transaction, { mergedLibrary, diff, onProgress }) {
-  const pendingVideoIds = diff.addedVideos
-    .filter((video) => video.metaStatus === 'pending')
+  const untitledVideoIds = diff.addedVideos
+    .filter((video) => video.metaStatus === 'pending' || video.fetchedTitle === null)
     .map((video) => video.id);
   const steps = [
     { writeRows: insertTags, rows: diff.addedTags },
@@ -22,7 +22,7 @@ export async function writeMergedLibrary(transaction, { mergedLibrary, diff, onP
     { writeRows: insertVideos, rows: diff.addedVideos },
     { writeRows: insertVideoTags, rows: diff.addedVideoTags },
     { writeRows: upsertShortLinks, rows: diff.addedShortLinks },
-    { writeRows: enqueueMetadataJobs, rows: pendingVideoIds },
+    { writeRows: enqueueMetadataJobs, rows: untitledVideoIds },
   ];
   const totalRowCount = steps.reduce((sum, step) => sum + step.rows.length, 0);
 

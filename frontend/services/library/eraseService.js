@@ -2,8 +2,7 @@ import { clearLibrary } from '../database/repositories/library.js';
 import { resetSettings } from '../database/repositories/settings.js';
 
 export function createEraseService(dependencies) {
-  const { database, drive, premium, thumbnailStore, runExclusively, runInBackground } =
-    dependencies;
+  const { database, drive, thumbnailStore, runExclusively, runInBackground } = dependencies;
 
   async function eraseLocalData() {
     // Queued work is deleted with its video, so a lookup in flight finds nothing to update.
@@ -14,8 +13,6 @@ export function createEraseService(dependencies) {
     await drive.discardOrphanedSession();
     await thumbnailStore.deleteAllFiles();
     runInBackground(database.compactFile());
-    // The subscription belongs to the store account, not to the erased data.
-    runInBackground(premium.refreshEntitlement());
   }
 
   return { eraseAllData: () => runExclusively('erase', eraseLocalData) };

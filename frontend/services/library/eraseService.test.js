@@ -44,6 +44,7 @@ test('leaves no title in the bytes of the database', async () => {
 });
 
 test('resets the settings and keeps the subscription', async () => {
+  app.device.billing.isReachable = false;
   await eraseAllData();
   expect(await app.getSettings()).toMatchObject({
     installId: null,

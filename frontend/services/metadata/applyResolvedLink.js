@@ -13,7 +13,7 @@ import {
 import { copyTagsToVideo } from '../database/repositories/videoTags.js';
 
 /** Moves everything from the newer video to the older one and returns the merged fields. */
-async function mergeIntoOlderVideo(transaction, shortLinkVideo, duplicate) {
+async function mergeIntoOlderVideo(transaction, shortLinkVideo, { duplicate, hasMetadata }) {
   const [older, newer] =
     duplicate.createdAt <= shortLinkVideo.createdAt
       ? [duplicate, shortLinkVideo]
@@ -21,7 +21,8 @@ async function mergeIntoOlderVideo(transaction, shortLinkVideo, duplicate) {
   transaction.recordChange({ type: 'videosMerged', removedId: newer.id, replacementId: older.id });
   await copyTagsToVideo(transaction, newer.id, older.id);
   await moveShortLinks(transaction, newer.id, older.id);
-  await moveMetadataJob(transaction, shortLinkVideo.id, older.id);
+  // When the short link's lookup found no title, the duplicate's own lookup still may.
+  await moveMetadataJob(transaction, hasMetadata ? shortLinkVideo.id : duplicate.id, older.id);
   if (newer.thumbnailPath) await moveThumbnailPath(transaction, newer, older);
   await deleteVideos(transaction, [newer.id]);
   return mergeDuplicateVideos(older, newer);
@@ -30,18 +31,17 @@ async function mergeIntoOlderVideo(transaction, shortLinkVideo, duplicate) {
 /**
  * Re-keys `video` from its short link to the link's target. When the target is already saved, the
  * two videos are merged.
- *
- * @returns {Promise<string>} The id of the video that remains.
  */
-export async function applyResolvedLink(transaction, video, resolvedLink) {
+export async function applyResolvedLink(transaction, video, { resolvedLink, hasMetadata }) {
   const duplicateId = await findVideoIdByUrl(transaction, resolvedLink.canonicalUrl);
-  if (duplicateId === video.id) return video.id;
+  if (duplicateId === video.id) return;
 
   const duplicate = duplicateId ? await getVideo(transaction, duplicateId) : null;
-  const survivor = duplicate ? await mergeIntoOlderVideo(transaction, video, duplicate) : video;
+  const survivor = duplicate
+    ? await mergeIntoOlderVideo(transaction, video, { duplicate, hasMetadata })
+    : video;
   const { canonicalUrl, platform } = duplicate ?? resolvedLink;
   const thumbnailUrl = survivor.thumbnailUrl ?? getInstantThumbnailUrl(canonicalUrl);
   await updateVideos(transaction, [{ ...survivor, canonicalUrl, platform, thumbnailUrl }]);
   await upsertShortLinks(transaction, [{ shortUrl: video.canonicalUrl, videoId: survivor.id }]);
-  return survivor.id;
 }

@@ -4,11 +4,11 @@ import { applyMetadata } from '@tuckreel/core/videos/video.js';
 
 import {
   deleteMetadataJob,
-  hasMetadataJob,
+  getJobVideo,
   setJobAttemptCount,
 } from '../database/repositories/metadataJobs.js';
 import { setThumbnailPath } from '../database/repositories/thumbnails.js';
-import { getVideo, updateVideos } from '../database/repositories/videos.js';
+import { updateVideos } from '../database/repositories/videos.js';
 import { runWithTimeout } from '../runWithTimeout.js';
 import { applyResolvedLink } from './applyResolvedLink.js';
 import { lookUpMetadata } from './lookUpMetadata.js';
@@ -38,13 +38,12 @@ async function recordFailure(transaction, { job, video, status }) {
 
 /** Stores a lookup's result. Returns the video when its thumbnail must be downloaded, else null. */
 async function recordResult(transaction, job, { status, metadata, resolvedLink }) {
-  // Deleting, erasing or refreshing the video removes its job.
-  if (!(await hasMetadataJob(transaction, job.id))) return null;
-
-  let video = await getVideo(transaction, job.videoId);
-  if (resolvedLink && isShortLink(video.canonicalUrl)) {
-    video = await getVideo(transaction, await applyResolvedLink(transaction, video, resolvedLink));
+  let video = await getJobVideo(transaction, job.id);
+  if (video && resolvedLink && isShortLink(video.canonicalUrl)) {
+    await applyResolvedLink(transaction, video, { resolvedLink, hasMetadata: status === 'found' });
+    video = await getJobVideo(transaction, job.id);
   }
+  if (!video) return null;
   if (status !== 'found') {
     await recordFailure(transaction, { job, video, status });
     return null;
@@ -70,10 +69,11 @@ export function createJobRunner({ database, activity, api, sendRequest, thumbnai
     }
   }
 
-  async function attachThumbnail(job, videoId, thumbnailPath) {
+  async function attachThumbnail(job, thumbnailPath) {
     const isAttached = await database.write(async (transaction) => {
-      if (!(await hasMetadataJob(transaction, job.id))) return false;
-      await setThumbnailPath(transaction, await getVideo(transaction, videoId), thumbnailPath);
+      const video = await getJobVideo(transaction, job.id);
+      if (!video) return false;
+      await setThumbnailPath(transaction, video, thumbnailPath);
       await deleteMetadataJob(transaction, job.id);
       return true;
     });
@@ -90,7 +90,7 @@ export function createJobRunner({ database, activity, api, sendRequest, thumbnai
 
     const thumbnailPath = await downloadThumbnail(video.thumbnailUrl);
     if (thumbnailPath) {
-      await attachThumbnail(job, video.id, thumbnailPath);
+      await attachThumbnail(job, thumbnailPath);
       return 'found';
     }
     if (wasInterrupted()) return 'interrupted';

@@ -116,6 +116,14 @@ describe('attempts', () => {
     expect(app.getApiCalls('fetchMetadata')).toHaveLength(1);
   });
 
+  test('retries after a switch from captive Wi-Fi to mobile data', async () => {
+    app.api.setOffline(true);
+    await app.shareText(VIDEO_URL);
+    app.api.setOffline(false);
+    await app.setConnectionType('cellular');
+    expect(await getMetaStatus()).toBe('ok');
+  });
+
   test('uses none when leaving the app cuts a lookup short', async () => {
     holdCalls(app.api, 'fetchMetadata');
     await app.shareText(VIDEO_URL);

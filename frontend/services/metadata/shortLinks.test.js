@@ -1,3 +1,4 @@
+import { flushPromises } from '../../../test/support/app/fakeClock.js';
 import { TestApp } from '../../../test/support/app/TestApp.js';
 
 const SHORT_URL = 'https://t.co/abc123';
@@ -58,6 +59,18 @@ describe.each([
     expect(await app.findVideos()).toMatchObject([
       { id: olderId, canonicalUrl: TARGET_URL, title: 'Pasta', metaStatus: 'ok' },
     ]);
+  });
+
+  test("takes the target's title when the short link's lookup finds none", async () => {
+    app.api.setMetadata(SHORT_URL, { resolvedUrl: TARGET_URL });
+    const { fetchMetadata } = app.api;
+    app.api.fetchMetadata = async (url) => {
+      if (url === TARGET_URL) await flushPromises();
+      return fetchMetadata(url);
+    };
+    await app.setOnline(true);
+    await flushPromises();
+    expect(await app.findVideos()).toMatchObject([{ title: 'Pasta', metaStatus: 'ok' }]);
   });
 
   test('keeps both notes, even past the limit', async () => {

@@ -4,6 +4,8 @@ import { isEntitled } from './entitlement.js';
 
 /** @param {{ billing: import('../../device/billing.js').Billing }} dependencies */
 export function createPremiumService({ database, settings, billing, clock }) {
+  let completedFlowCount = 0;
+
   async function checkIsPremium() {
     return (await settings.getSettings()).isPremium;
   }
@@ -23,7 +25,10 @@ export function createPremiumService({ database, settings, billing, clock }) {
 
   /** Asks the store. Resolves with its entitlement, or with null when it cannot be reached. */
   async function refreshEntitlement() {
+    const initialFlowCount = completedFlowCount;
     const entitlement = await billing.getEntitlement().catch(() => null);
+    // An answer requested before a purchase completed would undo that purchase.
+    if (completedFlowCount !== initialFlowCount) return refreshEntitlement();
     if (entitlement) await storeEntitlement(entitlement);
     else await expireCachedEntitlement();
     return entitlement;
@@ -43,6 +48,7 @@ export function createPremiumService({ database, settings, billing, clock }) {
     });
     if (!entitlement) return false;
     if (!entitlement.canPurchase) throw new ServiceError('purchases_unavailable');
+    completedFlowCount += 1;
     await storeEntitlement(entitlement);
     return entitlement.isPremium;
   }

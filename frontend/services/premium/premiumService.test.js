@@ -23,6 +23,13 @@ describe('a subscriber', () => {
     },
   );
 
+  test('has a stale entitlement on day 8 until the store answers', async () => {
+    app.device.billing.getEntitlement = () => new Promise(() => {});
+    await app.clock.advanceTime(8 * millisecondsInDay);
+    await app.restart();
+    expect((await app.getSettings()).isEntitlementStale).toBe(true);
+  });
+
   test('loses premium at once when the store reports a lapse', async () => {
     app.device.billing.isPremium = false;
     await app.reopen();
@@ -48,6 +55,19 @@ describe('a free user', () => {
 
   test('becomes premium after a purchase', async () => {
     await premium.purchasePremium();
+    expect((await app.getSettings()).isPremium).toBe(true);
+  });
+
+  test('stays premium when a check from before the purchase answers late', async () => {
+    const { billing } = app.device;
+    const { getEntitlement } = billing;
+    let answerCheck;
+    billing.getEntitlement = () => new Promise((resolve) => (answerCheck = resolve));
+    const check = premium.refreshEntitlement();
+    billing.getEntitlement = getEntitlement;
+    await premium.purchasePremium();
+    answerCheck({ isPremium: false });
+    await check;
     expect((await app.getSettings()).isPremium).toBe(true);
   });
 

@@ -103,6 +103,13 @@ describe('ranking', () => {
     expect(await getSuggestedNames()).toEqual(['quickmeals']);
   });
 
+  test('shows one suggestion for two suggested tags that were merged', async () => {
+    const tagIds = [await app.addTag('quickmeals'), await app.addTag('Cooking')];
+    await openVideo();
+    await app.services.tags.mergeTags(...tagIds);
+    expect(await getSuggestedNames()).toEqual(['Cooking']);
+  });
+
   test('omits a rejected suggestion', async () => {
     await rejectSuggestion('Cooking');
     expect(await getSuggestedNames()).toEqual(['quickmeals']);

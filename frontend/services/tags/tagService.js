@@ -13,6 +13,7 @@ import {
   copyVideosToTag,
   countTagsOnVideos,
   getTaggedVideoIds,
+  setUpdatedAtByTag,
   unlinkTag,
 } from '../database/repositories/videoTags.js';
 import { addTagToVideos, createTag, parseTagInput } from './tagOperations.js';
@@ -24,6 +25,11 @@ export function createTagService({ database, clock, crypto }) {
 
   function addUserTag(transaction, videoIds, tagId) {
     return addTagToVideos(transaction, videoIds, { tagId, source: 'user', time: clock.getTime() });
+  }
+
+  async function deleteUsedTag(transaction, tagId, replacementId) {
+    await setUpdatedAtByTag(transaction, tagId, clock.getTime());
+    await deleteTag(transaction, tagId, replacementId);
   }
 
   return {
@@ -42,7 +48,7 @@ export function createTagService({ database, clock, crypto }) {
       });
     },
 
-    deleteTag: (tagId) => database.write((transaction) => deleteTag(transaction, tagId)),
+    deleteTag: (tagId) => database.write((transaction) => deleteUsedTag(transaction, tagId)),
 
     /** Moves the videos, habits and suggestions of the source tag to the target, then deletes it. */
     async mergeTags(sourceTagId, targetTagId) {
@@ -51,7 +57,7 @@ export function createTagService({ database, clock, crypto }) {
         await copyVideosToTag(transaction, sourceTagId, targetTagId);
         await copyHabitsToTag(transaction, sourceTagId, targetTagId);
         await moveSuggestionsToTag(transaction, sourceTagId, targetTagId);
-        await deleteTag(transaction, sourceTagId, targetTagId);
+        await deleteUsedTag(transaction, sourceTagId, targetTagId);
       });
     },
 

@@ -79,6 +79,13 @@ test.each(['addTag', 'removeTag'])(
   },
 );
 
+test('moves updatedAt of the videos of a deleted tag', async () => {
+  const tagId = await app.addTag('Cooking', [firstVideoId]);
+  await app.clock.advanceTime(1000);
+  await tags.deleteTag(tagId);
+  expect((await app.getVideo(firstVideoId)).updatedAt).toBe(app.clock.getTime());
+});
+
 test('records when a tag was last added to a video', async () => {
   const tagId = await app.addTag('Cooking');
   await app.clock.advanceTime(1000);

@@ -11,6 +11,7 @@ export const getVideoUrl = (number) => `https://videos.example/watch/${number}`;
 /** The app's real services on a real SQLite database and a fake device. */
 export class TestApp {
   #isOnline;
+  #connectionType = 'wifi';
   #isForeground = true;
   #process = null;
   #savedVideoCount = 0;
@@ -55,7 +56,11 @@ export class TestApp {
     this.services = createServices({
       ...this.device,
       appState: { isForeground: () => this.#isForeground, subscribe },
-      network: { isOnline: () => this.#isOnline, subscribe },
+      network: {
+        isOnline: () => this.#isOnline,
+        getConnectionType: () => this.#connectionType,
+        subscribe,
+      },
       shareSource: { subscribe() {} },
       openDatabase: async () => this.#openKillableDriver(appProcess),
       sendRequest: (...args) => this.device.sendRequest(...args),
@@ -72,6 +77,11 @@ export class TestApp {
   setOnline(isOnline) {
     this.#isOnline = isOnline;
     this.api.setOffline(!isOnline);
+    return this.#notifyListeners();
+  }
+
+  setConnectionType(connectionType) {
+    this.#connectionType = connectionType;
     return this.#notifyListeners();
   }
 

@@ -1,6 +1,7 @@
 import { IN_JSON_ARRAY } from './sql.js';
+import { getVideo } from './videos.js';
 
-/** @typedef {{ id: number, videoId: string, canonicalUrl: string, attemptCount: number }} MetadataJob */
+/** @typedef {{ id: number, canonicalUrl: string, attemptCount: number }} MetadataJob */
 
 /** Queues a lookup for each video. It replaces an existing job, whose result is then discarded. */
 export async function enqueueMetadataJobs(transaction, videoIds, { attemptCount = 0 } = {}) {
@@ -14,15 +15,17 @@ export async function enqueueMetadataJobs(transaction, videoIds, { attemptCount 
 /** @returns {Promise<MetadataJob[]>} Up to `limit` jobs, newest first. */
 export function getNextMetadataJobs(connection, { excludedJobIds, limit }) {
   return connection.getRows(
-    `SELECT job.id, job.videoId, job.attemptCount, videos.canonicalUrl
+    `SELECT job.id, job.attemptCount, videos.canonicalUrl
      FROM metadataJobs AS job JOIN videos ON videos.id = job.videoId
      WHERE job.id NOT ${IN_JSON_ARRAY} ORDER BY job.id DESC LIMIT ?`,
     [JSON.stringify(excludedJobIds), limit],
   );
 }
 
-export async function hasMetadataJob(connection, jobId) {
-  return (await connection.getRow('SELECT 1 FROM metadataJobs WHERE id = ?', [jobId])) !== null;
+/** Returns the job's video, or null once a delete, erase, refresh or merge has removed the job. */
+export async function getJobVideo(connection, jobId) {
+  const job = await connection.getRow('SELECT videoId FROM metadataJobs WHERE id = ?', [jobId]);
+  return job && getVideo(connection, job.videoId);
 }
 
 export async function setJobAttemptCount(transaction, jobId, attemptCount) {

@@ -12,7 +12,7 @@ const DEFAULT_SETTINGS = {
   autoBackup: false,
   lastBackupAt: null,
   lastBackupRevision: null,
-  backupRefusalCode: null,
+  backupErrorCode: null,
   restoredBackups: [],
 };
 
@@ -37,7 +37,10 @@ export async function updateSettings(transaction, values) {
   transaction.recordChange({ type: 'settings' });
 }
 
+/** Keeps the cached entitlement, which belongs to the store account and not to the user's data. */
 export async function resetSettings(transaction) {
-  await transaction.execute('DELETE FROM settings');
+  await transaction.execute(
+    "DELETE FROM settings WHERE key NOT IN ('isPremium', 'premiumCheckedAt')",
+  );
   transaction.recordChange({ type: 'settings' });
 }

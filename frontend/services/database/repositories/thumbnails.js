@@ -23,3 +23,25 @@ export async function claimThumbnailRepair(transaction, videoId, { time, interva
   );
   return changes > 0;
 }
+
+/** Takes the files from the videos with `canonicalUrls`, for `attachThumbnailPaths` to give back. */
+export async function detachThumbnailPaths(transaction, canonicalUrls) {
+  const rows = await transaction.getRows(
+    'SELECT canonicalUrl, thumbnailPath FROM videos WHERE thumbnailPath IS NOT NULL',
+  );
+  const detachedRows = rows.filter((row) => canonicalUrls.has(row.canonicalUrl));
+  await attachThumbnailPaths(
+    transaction,
+    detachedRows.map((row) => ({ ...row, thumbnailPath: null })),
+  );
+  return detachedRows;
+}
+
+export async function attachThumbnailPaths(transaction, rows) {
+  await transaction.run(
+    `UPDATE videos SET thumbnailPath = entry.value ->> 'thumbnailPath'
+     FROM json_each(?) AS entry WHERE canonicalUrl = entry.value ->> 'canonicalUrl'`,
+    [JSON.stringify(rows)],
+  );
+  transaction.recordChange({ type: 'thumbnail' });
+}

@@ -86,3 +86,10 @@ export async function copyTagsToVideo(transaction, sourceVideoId, targetVideoId)
   );
   transaction.recordChange({ type: 'videoTags', videoIds: [targetVideoId] });
 }
+
+export async function setUpdatedAtByTag(transaction, tagId, updatedAt) {
+  await transaction.run(
+    'UPDATE videos SET updatedAt = ? WHERE id IN (SELECT videoId FROM videoTags WHERE tagId = ?)',
+    [updatedAt, tagId],
+  );
+}
