@@ -1,3 +1,7 @@
+const { withSentryResolver } = require('@sentry/react-native/metro');
+
 const createMetroConfig = require('./createMetroConfig.cjs');
 
-module.exports = createMetroConfig(__dirname);
+const INCLUDES_SESSION_REPLAY = false;
+
+module.exports = withSentryResolver(createMetroConfig(__dirname), INCLUDES_SESSION_REPLAY);

@@ -21,6 +21,8 @@ export function ListRow({
   const Container = props.onPress ? Touchable : View;
   return (
     <Container
+      // Without a label, TalkBack renames a row to "busy" for good.
+      aria-label={props.onPress && [title, description].filter(Boolean).join(', ')}
       aria-busy={isBusy}
       disabled={isBusy}
       className={clsx('min-h-14 flex-row items-center gap-3.5 py-2.5', className)}

@@ -4,5 +4,5 @@ import { useTheme } from '../theme/ThemeContext.js';
 
 export function Spinner({ tone = 'accent' }) {
   const { colors } = useTheme();
-  return <ActivityIndicator color={colors[tone]} aria-label="Loading" />;
+  return <ActivityIndicator color={colors[tone]} accessible accessibilityLabel="Loading" />;
 }

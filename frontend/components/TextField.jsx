@@ -7,22 +7,9 @@ import { Text } from './Text.jsx';
 import { TextInput } from './TextInput.jsx';
 
 /** A labeled input, with an optional `counter` above it and its `errorMessage` below it. */
-export function TextField({
-  label,
-  counter,
-  errorMessage,
-  trailing,
-  onFocus,
-  onBlur,
-  ...inputProps
-}) {
+export function TextField({ label, counter, errorMessage, trailing, onBlur, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderClass = isFocused ? 'border-accent' : 'border-line';
-
-  function handleFocus() {
-    setIsFocused(true);
-    onFocus?.();
-  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -48,7 +35,12 @@ export function TextField({
           errorMessage ? 'border-danger' : restingBorderClass,
         )}
       >
-        <TextInput aria-label={label} onFocus={handleFocus} onBlur={handleBlur} {...inputProps} />
+        <TextInput
+          aria-label={label}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          {...inputProps}
+        />
         {trailing}
       </View>
       {errorMessage && <ErrorText message={errorMessage} />}

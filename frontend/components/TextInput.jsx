@@ -34,6 +34,8 @@ export function TextInput({ autoFocus = false, style, ...props }) {
     <Input
       ref={inputRef}
       placeholderTextColor={colors.muted}
+      // iOS scrolls a multiline input clear of the keyboard only when it cannot scroll itself.
+      scrollEnabled={props.multiline ? false : undefined}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       style={[INPUT_STYLE, { color: colors.ink }, style]}

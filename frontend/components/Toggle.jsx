@@ -6,7 +6,8 @@ export function Toggle({ label, value, onChange }) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
+      style={{ alignSelf: 'center' }}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.muted, true: colors.accent }}

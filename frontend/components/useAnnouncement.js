@@ -4,6 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { showErrorToast } from '../store/toastStore.js';
 
@@ -13,6 +13,8 @@ export const REMOTE_QUERY = {
 };
 
 export function createQueryClient() {
+  // By default each result waits for a timer, which can cost a frame.
+  notifyManager.setScheduler(queueMicrotask);
   // The defaults suit SQLite: it works offline, and its data changes only through a commit.
   return new QueryClient({
     defaultOptions: {

@@ -1,16 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { showErrorToast, showToast } from '../store/toastStore.js';
+import { showToast } from '../store/toastStore.js';
+import { usePremiumGate } from './usePremium.js';
 import { useServices } from './useServices.js';
 
 export function useBackUpNow() {
+  const { showFeatureError } = usePremiumGate();
   const { backup } = useServices();
   return useMutation({
     mutationFn: backup.backUpNow,
     onSuccess: () => showToast('Backup complete'),
     onError(error) {
       // The banner already reports a refusal by the drive.
-      if (error.status !== 403) showErrorToast(error);
+      if (error.status !== 403) showFeatureError(error);
     },
   });
 }
@@ -20,7 +22,7 @@ export function useSetAutoBackup() {
   return useMutation({ mutationFn: backup.setAutoBackup });
 }
 
-export function useDismissBackupRefusal() {
+export function useDismissBackupError() {
   const { backup } = useServices();
-  return useMutation({ mutationFn: backup.dismissRefusal });
+  return useMutation({ mutationFn: backup.dismissError });
 }

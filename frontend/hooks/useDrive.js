@@ -11,18 +11,27 @@ import { useSettings } from './useSettings.js';
 export function useDriveGate() {
   const { drive } = useServices();
   const { isDriveConnected } = useSettings();
-  const { requirePremium } = usePremiumGate();
+  const { requirePremium, showFeatureError } = usePremiumGate();
   const signIn = useMutation({
     mutationFn: drive.signIn,
+    onError: showFeatureError,
     onSuccess(isSignedIn) {
       if (isSignedIn) showToast('Cloud drive connected');
       else showToast('Sign-in cancelled', 'info');
     },
   });
 
+  /** A drive that already holds backups gets the restore offer instead of `action`. */
+  function continueAfterSignIn(action) {
+    drive.checkRestoreOffer().then((isOffered) => isOffered || action(), showFeatureError);
+  }
+
   function requireSession(action) {
     if (isDriveConnected) action();
-    else signIn.mutate(undefined, { onSuccess: (isSignedIn) => isSignedIn && action() });
+    else
+      signIn.mutate(undefined, {
+        onSuccess: (isSignedIn) => isSignedIn && continueAfterSignIn(action),
+      });
   }
 
   return {

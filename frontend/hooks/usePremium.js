@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { showToast } from '../store/toastStore.js';
+import { showErrorToast, showToast } from '../store/toastStore.js';
 import { REMOTE_QUERY } from './queryClient.js';
 import { queryKeys } from './queryKeys.js';
 import { useServices } from './useServices.js';
@@ -13,7 +13,10 @@ export function usePremiumGate() {
   const navigation = useNavigation();
   const openPaywall = () => navigation.navigate('Paywall');
   const requirePremium = (action) => (isPremium ? action() : openPaywall());
-  return { isPremium, openPaywall, requirePremium };
+  /** Shows a feature's error. A lapse that only the store knew about opens the Paywall. */
+  const showFeatureError = (error) =>
+    error.code === 'premium_required' && !error.status ? openPaywall() : showErrorToast(error);
+  return { isPremium, openPaywall, requirePremium, showFeatureError };
 }
 
 /** Returns false once it is known that this build has no store. */

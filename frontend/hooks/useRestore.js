@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { DOWNLOAD_PROGRESS_SHARE } from '../services/backup/restoreService.js';
 import { CALLER_SHOWS_ERROR, REMOTE_QUERY } from './queryClient.js';
 import { queryKeys } from './queryKeys.js';
 import { useServices } from './useServices.js';
@@ -21,15 +22,32 @@ export function usePickBackupFile() {
   return useMutation({ ...CALLER_SHOWS_ERROR, mutationFn: restore.pickBackupFile });
 }
 
-/** Returns the restore mutation, which takes `{ source, mode }`, and its progress from 0 to 1. */
+/**
+ * Returns the restore mutation, which takes `{ source, mode }`, its progress from 0 to 1, and
+ * `cancelDownload` while there is a download to cancel.
+ */
 export function useRestoreBackup() {
   const { restore } = useServices();
   const [progress, setProgress] = useState(0);
+  const [controller, setController] = useState(null);
   const mutation = useMutation({
     ...CALLER_SHOWS_ERROR,
-    onMutate: () => setProgress(0),
-    mutationFn: ({ source, mode }) =>
-      restore.restoreBackup(source, { mode, onProgress: setProgress }),
+    mutationFn({ source, mode }) {
+      const nextController = new AbortController();
+      setController(nextController);
+      setProgress(0);
+      return restore.restoreBackup(source, {
+        mode,
+        onProgress: setProgress,
+        signal: nextController.signal,
+      });
+    },
   });
-  return { mutation, progress };
+  const isDownloading =
+    Boolean(mutation.variables?.source.id) && progress < DOWNLOAD_PROGRESS_SHARE;
+  return {
+    mutation,
+    progress,
+    cancelDownload: isDownloading ? () => controller.abort() : undefined,
+  };
 }

@@ -4,8 +4,11 @@ import { useEffect } from 'react';
 import { queryKeys } from './queryKeys.js';
 import { useDevice, useServices } from './useServices.js';
 
-/** Returns the AI suggestions of an open video, and requests them once it has a title. */
-export function useSuggestions(videoId) {
+/**
+ * Returns the AI suggestions of an open video, and requests them once it has a title. `isPaused`
+ * holds the request, so that a half-typed title is not sent.
+ */
+export function useSuggestions(videoId, { isPaused }) {
   const { suggestions } = useServices();
   const { triggerHaptic } = useDevice();
   const { data } = useQuery({
@@ -21,7 +24,7 @@ export function useSuggestions(videoId) {
   });
   const { mutate: rejectSuggestion } = useMutation({ mutationFn: suggestions.rejectSuggestion });
 
-  const needsRequest = data?.status === 'pending';
+  const needsRequest = data?.status === 'pending' && !isPaused;
   useEffect(() => {
     if (needsRequest) requestSuggestions();
   }, [needsRequest, requestSuggestions]);

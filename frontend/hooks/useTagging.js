@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { showErrorToast } from '../store/toastStore.js';
 import { CALLER_SHOWS_ERROR } from './queryClient.js';
@@ -9,8 +9,10 @@ import { useDevice, useServices } from './useServices.js';
 export function useTagging(videoIds) {
   const { tags } = useServices();
   const { triggerHaptic } = useDevice();
+  const queryClient = useQueryClient();
+  const queryKey = queryKeys.tagCoverage(videoIds);
   const { data: videoCountsByTagId = {} } = useQuery({
-    queryKey: queryKeys.tagCoverage(videoIds),
+    queryKey,
     queryFn: () => tags.countTagsOnVideos(videoIds),
     gcTime: 0,
   });
@@ -27,13 +29,20 @@ export function useTagging(videoIds) {
     if (result?.skippedCount > 0) showErrorToast({ code: 'videos_skipped', details: result });
   }
 
-  const { mutate: addTag } = useMutation({
-    mutationFn: (tag) => tags.addTag(videoIds, tag.id),
+  const { mutate: setTag } = useMutation({
+    mutationFn: ({ tagId, isChecked }) =>
+      isChecked ? tags.addTag(videoIds, tagId) : tags.removeTag(videoIds, tagId),
+    // One video's chip changes before the commit. A bulk edit may skip videos, so it waits.
+    onMutate({ tagId, isChecked }) {
+      if (videoIds.length > 1) return;
+      queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, (counts) => ({ ...counts, [tagId]: Number(isChecked) }));
+    },
     onSuccess: handleCommit,
-  });
-  const { mutate: removeTag } = useMutation({
-    mutationFn: (tag) => tags.removeTag(videoIds, tag.id),
-    onSuccess: handleCommit,
+    onError(error) {
+      queryClient.invalidateQueries({ queryKey });
+      showErrorToast(error);
+    },
   });
   const { mutateAsync: addNewTag } = useMutation({
     ...CALLER_SHOWS_ERROR,
@@ -41,7 +50,8 @@ export function useTagging(videoIds) {
     onSuccess: handleCommit,
   });
 
-  const toggleTag = (tag) => (getCheckedState(tag) === true ? removeTag(tag) : addTag(tag));
+  const toggleTag = (tag) => setTag({ tagId: tag.id, isChecked: getCheckedState(tag) !== true });
+  const removeTag = (tag) => setTag({ tagId: tag.id, isChecked: false });
 
   return { getCheckedState, toggleTag, removeTag, addNewTag };
 }

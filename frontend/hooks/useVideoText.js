@@ -6,8 +6,8 @@ import { CALLER_SHOWS_ERROR } from './queryClient.js';
 import { useServices } from './useServices.js';
 
 /**
- * Commits every keystroke, so no edit depends on a blur, Back or background event. Once the user
- * types, the draft is shown instead of `storedText`, which a lookup may change.
+ * Commits every keystroke, so no edit depends on a blur, Back or background event. During an edit
+ * the draft is shown instead of `storedText`, which a lookup may change.
  */
 function useAutosavedText(storedText, saveText) {
   const [draft, setDraft] = useState(null);
@@ -19,9 +19,16 @@ function useAutosavedText(storedText, saveText) {
     mutate(text, { onSettled: (_result, error) => setErrorMessage(error && describeError(error)) });
   }
 
+  /** A draft that could not be saved stays on screen. */
+  function stopEditing() {
+    if (!errorMessage) setDraft(null);
+  }
+
   return {
     fieldProps: { value: draft ?? storedText, onChangeText: changeText, errorMessage },
-    discardDraft: () => setDraft(null),
+    isEditing: draft !== null,
+    startEditing: () => setDraft(storedText),
+    stopEditing,
   };
 }
 

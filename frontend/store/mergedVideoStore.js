@@ -11,3 +11,7 @@ export function resolveVideoId(replacementIds, videoId) {
   const replacementId = replacementIds[videoId];
   return replacementId ? resolveVideoId(replacementIds, replacementId) : videoId;
 }
+
+export function countMergesInto(replacementIds, videoId) {
+  return Object.values(replacementIds).filter((replacementId) => replacementId === videoId).length;
+}

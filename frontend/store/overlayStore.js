@@ -1,13 +1,17 @@
 import { create } from 'zustand';
 
-/** The ids of the open sheets and dialogs, topmost last. */
-export const useOverlayStore = create(() => ({ overlayIds: [] }));
+/** The open sheets and dialogs as `{ id, close }`, topmost last. */
+export const useOverlayStore = create(() => ({ overlays: [] }));
 
 /** Registers an overlay and returns the function that unregisters it. */
-export function registerOverlay(overlayId) {
-  useOverlayStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
+export function registerOverlay(overlay) {
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
   return () =>
-    useOverlayStore.setState(({ overlayIds }) => ({
-      overlayIds: overlayIds.filter((id) => id !== overlayId),
+    useOverlayStore.setState(({ overlays }) => ({
+      overlays: overlays.filter((other) => other !== overlay),
     }));
+}
+
+export function closeAllOverlays() {
+  for (const overlay of useOverlayStore.getState().overlays) overlay.close();
 }

@@ -86,9 +86,3 @@ export const SYSTEM_THEME_ID = 'system';
 export function isThemeLocked(themeId, isPremium) {
   return Boolean(THEMES[themeId]?.isPremium) && !isPremium;
 }
-
-/** Returns the theme to draw. System and a locked theme both follow `systemScheme`. */
-export function resolveTheme({ themeId, isPremium, systemScheme }) {
-  if (themeId in THEMES && !isThemeLocked(themeId, isPremium)) return THEMES[themeId];
-  return systemScheme === 'dark' ? THEMES.dark : THEMES.light;
-}

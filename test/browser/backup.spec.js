@@ -1,5 +1,5 @@
 import { buildBackupText, buildBackupVideo } from '../support/backupFiles.js';
-import { sendControlRequest } from '../support/browser/devStack.js';
+import { API_URL, sendControlRequest } from '../support/browser/devStack.js';
 import { expect, test } from '../support/browser/fixtures.js';
 
 const TWO_VIDEO_BACKUP = buildBackupText({
@@ -37,6 +37,39 @@ test('Disconnect brings back the sign-in row', async ({ app }) => {
   await app.signInToDrive();
   await app.pressButton(/^Disconnect/);
   await expect(app.getButton(/^Sign in to cloud drive/)).toBeVisible();
+});
+
+test.describe('with a backup in the drive', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.signInToDrive();
+    await app.backUpNow();
+  });
+
+  test('after a lapse, the backup can still be listed', async ({ app }) => {
+    await app.setEntitlement('Lapsed');
+    await app.getText('Upgrade to Premium').waitFor();
+    await app.pressButton('Restore');
+    await expect(app.getButton(/1 video$/)).toBeVisible();
+  });
+
+  test('"Back up now" on a new install offers the restore and uploads nothing', async ({ app }) => {
+    await app.reinstall();
+    await app.saveVideo('Risotto');
+    await app.upgradeToPremium();
+    await app.signInToDrive('Back up now');
+    await app.pressButton('Not now');
+    await expect(app.dialog).toBeHidden();
+    await expect(app.getText('No backup yet')).toBeVisible();
+  });
+
+  test('a stalled download can be canceled', async ({ app, page }) => {
+    await page.route(`${API_URL}/backups/*`, () => {});
+    await app.pressButton('Restore');
+    await app.pressButton(/1 video$/);
+    await app.pressButton(/^Merge/);
+    await app.pressButton('Cancel');
+    await expect(app.getText('Your library is unchanged')).toBeVisible();
+  });
 });
 
 test.describe('restoring from a file', () => {

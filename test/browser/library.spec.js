@@ -27,6 +27,30 @@ test.describe('with three videos', () => {
       .toMatch(/^[^,]*Étude[^,]*,[^,]*Anchovy[^,]*$/);
   });
 
+  test('fast typing ends on the results of the last keystroke', async ({ app }) => {
+    await app.getField(/^Search/).pressSequentially('anchovy');
+    await expect(app.cards).toHaveText([/Anchovy/]);
+  });
+
+  test('a video leaves a tag filter when it loses the tag', async ({ app }) => {
+    await app.getControl('checkbox', 'Guitar').click();
+    await expect(app.cards).toHaveCount(1);
+    await app.cards.click();
+    await app.pressButton('Remove Guitar');
+    await app.pressButton('Back');
+    await expect(app.getText('No matches')).toBeVisible();
+  });
+
+  test('a video joins a search when its title arrives', async ({ app }) => {
+    await app.panel.getByLabel('Airplane mode').check();
+    await app.shareText(await publishVideo({ title: 'Late pasta' }));
+    await app.pressButton('Done');
+    await app.getField(/^Search/).fill('late');
+    await expect(app.getText('No matches')).toBeVisible();
+    await app.panel.getByLabel('Airplane mode').uncheck();
+    await expect(app.cards).toHaveText([/Late pasta/]);
+  });
+
   test('sorts by title', async ({ app }) => {
     await app.pressButton('Sort');
     await app.getControl('radio', 'Title A–Z').click();
@@ -77,11 +101,7 @@ test.describe('scrolled down a long library', () => {
       metaStatus: 'pending',
     });
 
-    await app.upgradeToPremium();
-    await app.pressButton('Restore');
-    await app.chooseBackupFile(buildBackupText({ videos }));
-    await app.confirmReplace();
-    await app.pressButton('Done');
+    await app.loadLibrary(buildBackupText({ videos }));
     await expect(async () => {
       await getGrid(app).evaluate((grid, offset) => (grid.scrollTop = offset), SCROLL_OFFSET);
       expect(await getScrollOffset(app)).toBe(SCROLL_OFFSET);

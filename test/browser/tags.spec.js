@@ -1,3 +1,9 @@
+import {
+  buildBackupTag,
+  buildBackupText,
+  buildBackupVideo,
+  buildBackupVideoTag,
+} from '../support/backupFiles.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { generateUrl } from '../support/browser/links.js';
 
@@ -84,5 +90,45 @@ test.describe('with two tagged videos', () => {
       await expect(app.getControl('checkbox', 'Cooking')).toBeChecked();
       await expect(app.cards).toHaveCount(2);
     });
+  });
+});
+
+test.describe('with 200 tags, 20 of them on one of two videos', () => {
+  test.beforeEach(async ({ app }) => {
+    const tags = Array.from({ length: 200 }, (_value, index) => buildBackupTag(`T${100 + index}`));
+    const videoTags = tags.slice(1, 21).map((tag) => buildBackupVideoTag('full', tag.id));
+    await app.loadLibrary(
+      buildBackupText({
+        videos: [buildBackupVideo('full'), buildBackupVideo('bare')],
+        tags,
+        videoTags,
+      }),
+    );
+  });
+
+  test('the card shows three chips and a count', async ({ app }) => {
+    await expect(app.getCard('Video full')).toContainText('T101T102T103+17');
+  });
+
+  test('a 201st tag names the limit', async ({ app }) => {
+    await app.openTab('Tags');
+    await app.createTag('One more');
+    await expect(app.alert).toContainText('You can have up to 200 tags.');
+  });
+
+  test('a 21st tag names the limit and stays unchecked', async ({ app }) => {
+    await app.getCard('Video full').click();
+    await app.pressButton('Add tag');
+    await app.getControl('checkbox', 'T100').click();
+    await expect(app.toast).toHaveText('A video can have up to 20 tags.');
+    await expect(app.getControl('checkbox', 'T100')).not.toBeChecked();
+  });
+
+  test('a bulk add counts the skipped video', async ({ app }) => {
+    await app.longPressCard(app.getCard('Video full'));
+    await app.getCard('Video bare').click();
+    await app.pressButton('Add tag');
+    await app.dialog.getByRole('checkbox', { name: 'T100' }).click();
+    await expect(app.toast).toContainText('1 video skipped');
   });
 });

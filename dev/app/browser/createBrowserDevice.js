@@ -25,6 +25,7 @@ export function createBrowserDevice() {
     filePicker: browserFilePicker,
     network: {
       isOnline: () => !useDevControls.getState().isAirplaneMode,
+      getConnectionType: () => 'wifi',
       subscribe: useDevControls.subscribe,
     },
     PlayerView: PlayerFrame,
@@ -33,6 +34,7 @@ export function createBrowserDevice() {
     shareSource: browserShareSource,
     thumbnailStore: browserThumbnailStore,
     openDatabase: async () => blockWritesOnFullDisk(await device.openDatabase()),
+    applyNativeTheme() {},
     triggerHaptic() {},
   };
 }

@@ -3,7 +3,7 @@ import InterMedium from '@tuckreel/frontend/assets/fonts/Inter-Medium.ttf';
 import InterRegular from '@tuckreel/frontend/assets/fonts/Inter-Regular.ttf';
 import InterSemiBold from '@tuckreel/frontend/assets/fonts/Inter-SemiBold.ttf';
 import { FontDisplay, loadAsync } from 'expo-font';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 const FONT_FILES = {
@@ -24,6 +24,8 @@ export function installBrowserShims() {
   HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {
     return this;
   };
+  // In a browser, the alert and status roles announce themselves.
+  AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   // Hides inactive tabs, as on a phone.
   enableScreens();
 }

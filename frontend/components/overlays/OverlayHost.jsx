@@ -6,7 +6,7 @@ import { ToastHost } from './ToastHost.jsx';
 
 /** Stacks the screens, then sheets and dialogs, then toasts. */
 export function OverlayHost({ children }) {
-  const hasOverlay = useOverlayStore((state) => state.overlayIds.length > 0);
+  const hasOverlay = useOverlayStore((state) => state.overlays.length > 0);
   return (
     <>
       <PortalProvider>

@@ -35,7 +35,7 @@ export function SheetPanel({ isOpen, isTall, onClose, children }) {
           ref={sheetRef}
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isTall}
-          enablePanDownToClose
+          enablePanDownToClose={Boolean(onClose)}
           onChange={() => setPhase('open')}
           onClose={isOpen ? onClose : undefined}
           keyboardBehavior={isTall ? 'fillParent' : 'interactive'}

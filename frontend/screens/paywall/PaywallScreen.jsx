@@ -4,7 +4,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import Palette from 'lucide-react-native/icons/palette';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { AccentGradient } from '../../components/AccentGradient.jsx';
@@ -35,7 +35,10 @@ const BENEFITS = [
 
 export function PaywallScreen({ navigation }) {
   const { isPremium } = useSettings();
-  const shouldClose = useIsFocused() && isPremium;
+  // It closes on an upgrade only: after a lapse, the first render can still see premium.
+  const [wasFree, setWasFree] = useState(false);
+  if (!isPremium && !wasFree) setWasFree(true);
+  const shouldClose = useIsFocused() && isPremium && wasFree;
   useEffect(() => {
     if (shouldClose) navigation.goBack();
   }, [shouldClose, navigation]);

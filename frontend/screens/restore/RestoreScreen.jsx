@@ -15,7 +15,7 @@ import { RestoreSummary } from './RestoreSummary.jsx';
 
 export function RestoreScreen({ navigation }) {
   const [source, setSource] = useState(null);
-  const { mutation, progress } = useRestoreBackup();
+  const { mutation, progress, cancelDownload } = useRestoreBackup();
   // The screen stays until the result is known, so that a failure is always seen.
   usePreventRemove(mutation.isPending, () => {});
 
@@ -33,7 +33,7 @@ export function RestoreScreen({ navigation }) {
       {source && mutation.isIdle && (
         <RestoreModeStep source={source} onChoose={(mode) => mutation.mutate({ source, mode })} />
       )}
-      {mutation.isPending && <RestoreProgress progress={progress} />}
+      {mutation.isPending && <RestoreProgress progress={progress} onCancel={cancelDownload} />}
       {mutation.isSuccess && (
         <RestoreSummary
           summary={mutation.data}

@@ -1,5 +1,5 @@
 import { Sheet } from '../../components/overlays/Sheet.jsx';
-import { useDevice } from '../../hooks/useServices.js';
+import { useReturnToSourceApp } from '../../hooks/useReturnToSourceApp.js';
 import { removeShareOutcome, useShareStore } from '../../store/shareStore.js';
 import { SavedShare } from './SavedShare.jsx';
 import { UnsavedShare } from './UnsavedShare.jsx';
@@ -8,7 +8,7 @@ import { useShareNavigation } from './useShareNavigation.js';
 /** Shows the outcome of the latest share over any screen. Failed saves come first. */
 export function ShareReceiver() {
   const outcome = useShareStore((state) => state.failedOutcomes[0] ?? state.latestOutcome);
-  const { shareSource } = useDevice();
+  const returnToSourceApp = useReturnToSourceApp();
   useShareNavigation();
 
   function dismissOutcome() {
@@ -17,7 +17,7 @@ export function ShareReceiver() {
 
   function finishShare() {
     dismissOutcome();
-    if (outcome.share) shareSource.returnToSourceApp();
+    if (outcome.share) returnToSourceApp();
   }
 
   function renderOutcome() {
@@ -27,8 +27,9 @@ export function ShareReceiver() {
     return <UnsavedShare outcome={outcome} onDismiss={dismissOutcome} onDone={finishShare} />;
   }
 
+  // Only "Discard" drops a link that could not be saved.
   return (
-    <Sheet label="Shared link" onClose={dismissOutcome}>
+    <Sheet label="Shared link" onClose={outcome?.status === 'failed' ? undefined : dismissOutcome}>
       {renderOutcome()}
     </Sheet>
   );

@@ -7,15 +7,15 @@ import { Icon } from '../../components/Icon.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
-import { useDismissBackupRefusal } from '../../hooks/useBackup.js';
+import { useDismissBackupError } from '../../hooks/useBackup.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { describeError } from '../../messages/describeError.js';
 
-/** Reports that the drive refused a backup, until the user dismisses it or a backup succeeds. */
+/** Reports a lasting backup failure, until the user dismisses it or a backup succeeds. */
 export function BackupBanner() {
-  const { backupRefusalCode } = useSettings();
-  const dismissRefusal = useDismissBackupRefusal();
-  const message = useIsFocused() && backupRefusalCode && describeError({ code: backupRefusalCode });
+  const { backupErrorCode, autoBackup } = useSettings();
+  const dismissError = useDismissBackupError();
+  const message = useIsFocused() && backupErrorCode && describeError({ code: backupErrorCode });
   useAnnouncement(message);
   if (!message) return null;
 
@@ -26,12 +26,14 @@ export function BackupBanner() {
     >
       <Icon icon={CloudAlert} tone="danger" />
       <View className="flex-1">
-        <Text variant="cardTitle">Backup stopped. Auto-backup is off.</Text>
+        <Text variant="cardTitle">
+          {autoBackup ? 'Backup stopped.' : 'Backup stopped. Auto-backup is off.'}
+        </Text>
         <Text variant="detail" tone="muted">
           {message}
         </Text>
       </View>
-      <IconButton label="Dismiss" icon={X} size={18} onPress={() => dismissRefusal.mutate()} />
+      <IconButton label="Dismiss" icon={X} size={18} onPress={() => dismissError.mutate()} />
     </View>
   );
 }

@@ -1,23 +1,14 @@
 import { getAutomaticTitle } from '@tuckreel/core/videos/video.js';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton.jsx';
 import { Text } from '../../components/Text.jsx';
 import { TextField } from '../../components/TextField.jsx';
 
-export function EditableTitle({ video, fieldProps, discardDraft }) {
-  const [isEditing, setIsEditing] = useState(false);
-  const stopEditing = () => setIsEditing(false);
-
-  function startEditing() {
-    discardDraft();
-    setIsEditing(true);
-  }
-
-  if (isEditing || fieldProps.errorMessage) {
+export function EditableTitle({ video, fieldProps, isEditing, startEditing, stopEditing }) {
+  if (isEditing) {
     return (
       <TextField
         {...fieldProps}
@@ -27,7 +18,6 @@ export function EditableTitle({ video, fieldProps, discardDraft }) {
         autoFocus
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
-        onFocus={() => setIsEditing(true)}
         onBlur={stopEditing}
         trailing={
           <IconButton label="Finish editing" icon={Check} tone="accent" onPress={stopEditing} />

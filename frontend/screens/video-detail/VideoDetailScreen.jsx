@@ -10,14 +10,19 @@ import { Screen } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useResolvedVideoId } from '../../hooks/useResolvedVideoId.js';
-import { useDevice } from '../../hooks/useServices.js';
+import { useReturnToSourceApp } from '../../hooks/useReturnToSourceApp.js';
 import { useVideo } from '../../hooks/useVideos.js';
+import { countMergesInto, useMergedVideoStore } from '../../store/mergedVideoStore.js';
 import { VideoDetails } from './VideoDetails.jsx';
 
 export function VideoDetailScreen({ route, navigation }) {
   const videoQuery = useVideo(useResolvedVideoId(route.params.videoId));
   const video = videoQuery.data;
-  const { shareSource } = useDevice();
+  // A merge changes the note, so it must also reset the drafts.
+  const mergeCount = useMergedVideoStore((replacementIds) =>
+    countMergesInto(replacementIds, video?.id),
+  );
+  const returnToSourceApp = useReturnToSourceApp();
   const openLink = useOpenLink();
 
   const shouldClose = useIsFocused() && video === null;
@@ -27,7 +32,7 @@ export function VideoDetailScreen({ route, navigation }) {
 
   function finishShare() {
     navigation.goBack();
-    shareSource.returnToSourceApp();
+    returnToSourceApp();
   }
 
   return (
@@ -43,7 +48,7 @@ export function VideoDetailScreen({ route, navigation }) {
         {route.params.isFromShare && <Button label="Done" variant="text" onPress={finishShare} />}
       </ScreenHeader>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {video && <VideoDetails key={video.id} video={video} />}
+        {video && <VideoDetails key={`${video.id}/${mergeCount}`} video={video} />}
         {video === undefined && (
           <QueryStatus query={videoQuery} errorTitle="Can't open this video" />
         )}

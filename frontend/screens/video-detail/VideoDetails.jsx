@@ -27,7 +27,7 @@ export function VideoDetails({ video }) {
           <VideoSource video={video} />
         </View>
         <VideoTagEditor video={video} />
-        <SuggestionSection videoId={video.id} />
+        <SuggestionSection videoId={video.id} isPaused={titleEditor.isEditing} />
         <TextField
           {...noteField}
           label="Note"

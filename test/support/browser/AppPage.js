@@ -127,16 +127,16 @@ export class AppPage {
     await this.getText('Premium is active').waitFor();
   }
 
-  async openConsentPage() {
+  async openConsentPage(buttonName = /^Sign in to cloud drive/) {
     const popupPromise = this.page.waitForEvent('popup');
-    await this.pressButton(/^Sign in to cloud drive/);
+    await this.pressButton(buttonName);
     const popup = await popupPromise;
     await popup.getByLabel('Email').fill(this.driveEmail);
     return popup;
   }
 
-  async signInToDrive() {
-    const popup = await this.openConsentPage();
+  async signInToDrive(buttonName) {
+    const popup = await this.openConsentPage(buttonName);
     await popup.getByRole('button', { name: 'Allow' }).click({ noWaitAfter: true });
     await this.getText('Cloud drive connected').waitFor();
   }
@@ -166,6 +166,15 @@ export class AppPage {
     await this.pressButton(/^Replace library/);
     await this.pressButton('Replace');
     await this.getText('Restore complete').waitFor();
+  }
+
+  /** Replaces the library with the backup `text`, and ends on the Library screen. */
+  async loadLibrary(text) {
+    await this.upgradeToPremium();
+    await this.pressButton('Restore');
+    await this.chooseBackupFile(text);
+    await this.confirmReplace();
+    await this.pressButton('Done');
   }
 
   async reinstall() {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,26 +9,22 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 /** Calls `onPress` or `onLongPress` for a touch, never both. */
 export function CardPressable({ onPress, onLongPress, ...props }) {
-  const didLongPress = useRef(false);
-
-  function handleTouchBegin() {
-    didLongPress.current = false;
-  }
+  const [didLongPress, setDidLongPress] = useState(false);
 
   function handleLongPress() {
-    didLongPress.current = true;
+    setDidLongPress(true);
     onLongPress();
   }
 
   function handlePress() {
-    if (!didLongPress.current) onPress();
-    didLongPress.current = false;
+    if (!didLongPress) onPress();
+    setDidLongPress(false);
   }
 
   const longPress = Gesture.LongPress()
     .minDuration(LONG_PRESS_DURATION_MS)
     .runOnJS(true)
-    .onBegin(handleTouchBegin)
+    .onBegin(() => setDidLongPress(false))
     .onStart(handleLongPress);
 
   return (

@@ -13,9 +13,11 @@ const EMPTY_MESSAGES = {
   succeeded: 'No more suggestions for this video',
 };
 
-export function SuggestionList({ videoId }) {
-  const { status, suggestions, acceptSuggestion, rejectSuggestion, retryRequest } =
-    useSuggestions(videoId);
+export function SuggestionList({ videoId, isPaused }) {
+  const { status, suggestions, acceptSuggestion, rejectSuggestion, retryRequest } = useSuggestions(
+    videoId,
+    { isPaused },
+  );
   return (
     <View className="min-h-11 flex-row flex-wrap items-center gap-2">
       {suggestions.map(({ id, tagName }) => (

@@ -8,12 +8,12 @@ import { Section } from '../../../components/Section.jsx';
 import { usePremiumGate } from '../../../hooks/usePremium.js';
 import { SuggestionList } from './SuggestionList.jsx';
 
-export function SuggestionSection({ videoId }) {
+export function SuggestionSection({ videoId, isPaused }) {
   const { isPremium, openPaywall } = usePremiumGate();
   if (isPremium) {
     return (
       <Section title="AI suggestions" icon={Sparkles}>
-        <SuggestionList videoId={videoId} />
+        <SuggestionList videoId={videoId} isPaused={isPaused} />
       </Section>
     );
   }
