@@ -102,6 +102,8 @@ export async function deleteVideos(transaction, videoIds) {
     `SELECT thumbnailPath FROM videos WHERE id ${IN_JSON_ARRAY} AND thumbnailPath IS NOT NULL`,
     parameters,
   );
+  // The cascade would delete these in random key order, which thrashes the page cache.
+  await transaction.run(`DELETE FROM videoTags WHERE videoId ${IN_JSON_ARRAY}`, parameters);
   await transaction.run(`DELETE FROM videos WHERE id ${IN_JSON_ARRAY}`, parameters);
   const unusedThumbnailPaths = thumbnailRows.map((row) => row.thumbnailPath);
   transaction.recordChange({ type: 'videosDeleted', videoIds, unusedThumbnailPaths });
