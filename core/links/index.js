@@ -1,4 +1,5 @@
 export { findUnsupportedScheme } from './findUnsupportedScheme.js';
 export { getFallbackTitle } from './getFallbackTitle.js';
 export { isShortLink } from './isShortLink.js';
-export { MAX_URL_LENGTH, readSharedLink, readTypedLink } from './readLink.js';
+export { MAX_URL_LENGTH } from './limits.js';
+export { readSharedLink, readTypedLink } from './readLink.js';

@@ -2,6 +2,7 @@ import { isShortLink } from './index.js';
 
 test.each([
   'https://vm.tiktok.com/ZMabc123/',
+  'https://vt.tiktok.com/ZSabc123-Xy9/',
   'https://www.tiktok.com/t/ZTabc123/',
   'https://fb.watch/a_b-123/',
   'https://www.facebook.com/share/r/1Abc/',

@@ -1,7 +1,7 @@
 const OPENING_BRACKETS = '([{';
 const CLOSING_BRACKETS = ')]}';
 const TRAILING_PUNCTUATION = `.,;:!?'*|\\^${OPENING_BRACKETS}`;
-const EMPHASIS_MARKS = ['_', '~'];
+const EMPHASIS_MARKS = ['_', '~', '*'];
 
 const TERMINATOR_RANGES = [
   '\\x00-\\x20<>"`\\x7f-\\xbf', // Controls, spaces, markup, Latin-1 punctuation
@@ -42,16 +42,23 @@ function findTerminatorIndex(text, startIndex) {
   return text.length;
 }
 
+function skipTrailingPunctuation(text, endIndex) {
+  let index = endIndex;
+  while (TRAILING_PUNCTUATION.includes(text[index - 1])) index -= 1;
+  return index;
+}
+
 /** Returns the exclusive end index of the link at `startIndex`, without sentence punctuation. */
 export function findLinkEndIndex(text, startIndex) {
-  let endIndex = findTerminatorIndex(text, startIndex);
-  while (TRAILING_PUNCTUATION.includes(text[endIndex - 1])) endIndex -= 1;
+  let endIndex = skipTrailingPunctuation(text, findTerminatorIndex(text, startIndex));
 
   // An id can end in `_`, so an emphasis mark is dropped only when it also precedes the link.
-  const lastCharacter = text[endIndex - 1];
-  const isEmphasized =
-    EMPHASIS_MARKS.includes(lastCharacter) && text[startIndex - 1] === lastCharacter;
-  return isEmphasized ? endIndex - 1 : endIndex;
+  for (let markIndex = startIndex - 1; EMPHASIS_MARKS.includes(text[markIndex]); markIndex -= 1) {
+    if (text[endIndex - 1] === text[markIndex]) {
+      endIndex = skipTrailingPunctuation(text, endIndex - 1);
+    }
+  }
+  return endIndex;
 }
 
 function percentEncode(character) {

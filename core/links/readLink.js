@@ -1,6 +1,8 @@
 import { identifyLink } from '../platforms/identifyLink.js';
 import { PLATFORMS } from '../platforms/registry.js';
 import { normalizeText } from '../platforms/support/normalizeText.js';
+import { removeAdjacentText, trimCandidate } from './adjacentText.js';
+import { MAX_URL_LENGTH } from './limits.js';
 import { escapeLinkBoundaries, findLinkEndIndex } from './linkBoundary.js';
 
 /**
@@ -8,11 +10,11 @@ import { escapeLinkBoundaries, findLinkEndIndex } from './linkBoundary.js';
  *   | { error: 'no-link' | 'too-long' }} LinkResult
  */
 
-export const MAX_URL_LENGTH = 2048;
-
 // Bounds the URL parsing for a text made of malformed links.
 const MAX_CANDIDATE_COUNT = 1000;
 const VIDEO_LINK_TYPES = ['video', 'post', 'short-link'];
+// X appends this link to the text of a post, so a share that quotes the post contains it.
+const ATTACHMENT_LINK_PATTERN = /^https:\/\/pic\./i;
 
 const DOMAIN_ALTERNATION = PLATFORMS.flatMap(({ domains, mirrorDomains = [] }) => [
   ...domains,
@@ -26,26 +28,8 @@ const SCHEME_START = '(https?://)(?!https?:|[\\s/.])';
 const SCHEMELESS_START = `(?<![\\w@/=-]|\\w\\.)(?:[a-z-]{1,10}\\.)?(?:${DOMAIN_ALTERNATION})/[\\w@?#-]`;
 const LINK_START_PATTERN = new RegExp(`${SCHEME_START}|${SCHEMELESS_START}`, 'gi');
 
-// A character that no video id or short link contains, or the start of a second link.
-const ADJACENT_TEXT_PATTERN = /[^\w./?&=%#@:;+~-]|\.{2}|(?!^)https?:\/\//i;
 const LONE_ADDRESS_PATTERN =
   /^(?:[^\s./:@?#]{1,63}\.){1,10}[^\s\d./:@?#][^\s./:@?#]{1,62}(?::\d+)?(?:[/?#]\S*)?$/;
-
-/**
- * Removes text that follows a recognized link without a space, as is usual in Chinese, Japanese and
- * Thai. Any other link keeps it, since such text can be part of a path.
- */
-function removeAdjacentText(url) {
-  const textIndex = url.search(ADJACENT_TEXT_PATTERN);
-  if (textIndex === -1 || textIndex > MAX_URL_LENGTH) return url;
-
-  // It is part of the link if a video id follows it (a title slug) or another parameter does.
-  if (/^[^?#:]*\/(?:\d{6}|pfbid)|^[^:]*&\w{1,30}=/.test(url.slice(textIndex))) return url;
-
-  const prefix = url.slice(0, findLinkEndIndex(url.slice(0, textIndex), 0));
-  const link = identifyLink(prefix);
-  return link && link.type !== 'page' ? prefix : url;
-}
 
 /** Yields each substring of `text` that looks like a link, in one pass. */
 function* findCandidates(text) {
@@ -56,7 +40,7 @@ function* findCandidates(text) {
     const endIndex = findLinkEndIndex(text, match.index);
     const hasScheme = match[1] !== undefined;
     const url = (hasScheme ? '' : 'https://') + text.slice(match.index, endIndex);
-    yield { url: removeAdjacentText(url), hasScheme };
+    yield { url: trimCandidate(url, text.charAt(match.index - 1)), hasScheme };
     pattern.lastIndex = endIndex;
   }
 }
@@ -84,7 +68,8 @@ export function readSharedLink(text) {
     if (url.length > MAX_URL_LENGTH) return { error: 'too-long' };
     const link = identifyLink(url);
     if (!link) continue;
-    if (hasScheme || VIDEO_LINK_TYPES.includes(link.type)) return buildResult(url, link);
+    const isVideoLink = VIDEO_LINK_TYPES.includes(link.type) && !ATTACHMENT_LINK_PATTERN.test(url);
+    if (hasScheme || isVideoLink) return buildResult(url, link);
     // "Follow instagram.com/name" in a caption must not displace the shared link after it.
     fallbackResult ??= buildResult(url, link);
   }

@@ -32,6 +32,12 @@ describeWithEachUrlImplementation(() => {
         '**URL**',
         '_URL_',
         '~URL~',
+        '~~URL~~',
+        '__URL__',
+        '_*URL*_',
+        '_URL._',
+        'これURLを見て',
+        '"Noodles pic.x.com/Abc123" URL',
         '||URL||',
         '【新作】URL、見て',
         '（URL）',
@@ -63,6 +69,9 @@ describeWithEachUrlImplementation(() => {
       '(new)',
       '...wow',
       '|label',
+      '.Then cook',
+      ':D',
+      '~~',
       VIDEO_URL,
     ])('separates a video link from the adjacent text %j', (text) => {
       expect(readSharedLink(VIDEO_URL + text).url).toBe(VIDEO_URL);
@@ -77,6 +86,9 @@ describeWithEachUrlImplementation(() => {
     test.each([
       'https://example.org/wiki/Noodles_(film)',
       'https://example.org/動画/2020年',
+      'https://www.reddit.com/r/kochen/comments/1abc/käse_spätzle/',
+      'https://example.org/clips/Dr.No',
+      'https://www.youtube.com/watch?v=Pasta10min_&ab_channel=Small.Kitchen',
       'https://пример.рф/видео',
       'https://example.org/watch/面条。第一集-176232',
       'https://example.org/می\u200cپزم',
@@ -98,6 +110,18 @@ describeWithEachUrlImplementation(() => {
       'twitch.tv/smallkitchen',
     ])('adds https:// to the platform link %s', (address) => {
       expect(readSharedLink(`Look...${address}.`).url).toBe(`https://${address}`);
+    });
+
+    test.each([
+      'https://example.org/wiki/面条',
+      'https://example.org/search?q=面条',
+      'https://example.org/2020年/clip',
+    ])('keeps all of %s after unspaced text', (url) => {
+      expect(readSharedLink(`请看${url}`).url).toBe(url);
+    });
+
+    test("takes a post's attachment link when the text has no other", () => {
+      expect(readSharedLink('Noodles pic.x.com/Abc123').url).toBe('https://pic.x.com/Abc123');
     });
 
     test('takes a video link without a scheme when it comes first', () => {

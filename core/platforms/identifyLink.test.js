@@ -19,6 +19,8 @@ const SPELLINGS = {
       'www.youtube-nocookie.com/embed/Pasta10min_?start=5',
       'youtube.com/attribution_link?a=1&u=%2Fwatch%3Fv%3DPasta10min_',
       'consent.youtube.com/m?continue=https%3A%2F%2Fyoutu.be%2FPasta10min_',
+      'youtube.com/watch%3Fv%3DPasta10min_',
+      'www.google.com/search?q=pasta#fpstate=ive&vld=cid:0a1b,vid:Pasta10min_,st:0',
       'yewtu.be/watch?v=Pasta10min_',
       'www.youtube.com/watch?v=Pasta10min_&utm_source=mail',
     ],
@@ -154,6 +156,7 @@ const SPELLINGS = {
     ],
     'example.org/clip': [
       'example.org/clip?',
+      'example.org/clip?fb_action_ids=1&fb_source=a&__twitter_impression=true',
       'example.org/clip#t=30',
       'example.org/clip#:~:text=noodles',
     ],
@@ -165,9 +168,29 @@ const SPELLINGS = {
     'example.org/url?q=https://vimeo.com/12345678': [],
     'notyoutube.com/watch?v=Pasta10min_': [],
     'www.google.com/url?q=javascript:alert': [],
-    'www.dailymotion.com/video/x8abc': ['dai.ly/x8abc'],
+    'www.dailymotion.com/video/x8abc': [
+      'dai.ly/x8abc',
+      'dailymotion.com/video/x8abc_noodle-night?start=5',
+      'www.dailymotion.com/embed/video/x8abc',
+    ],
+    'www.reddit.com/r/cooking/comments/1abc/': [
+      'old.reddit.com/r/cooking/comments/1abc/noodle_night/?share_id=a',
+      'reddit.com/r/cooking/comments/1abc',
+    ],
+    'www.reddit.com/r/cooking/comments/1abc/comment/k2/': [],
+    'www.reddit.com/r/cooking/s/Abc': ['reddit.com/r/cooking/s/Abc/'],
+    'www.nicovideo.jp/watch/sm123': ['sp.nicovideo.jp/watch/sm123?ref=share&from=5'],
+    'www.threads.com/@smallkitchen/post/Abc': ['threads.net/@smallkitchen/post/Abc?xmt=a'],
+    'drive.google.com/file/d/Abc/view?resourcekey=k': [
+      'drive.google.com/file/d/Abc/view?usp=sharing&resourcekey=k',
+    ],
+    'example.org/clip?usp=1&share_id=2': [],
+    'live.bilibili.com/123': [],
+    't.co/Abc': ['t.co/Abc?amp=1'],
+    'bit.ly/Abc': ['www.bit.ly/Abc/'],
     'www.bilibili.com/video/BV1abc?p=2': [
       'www.bilibili.com/video/BV1abc?p=2&vd_source=a&spm_id_from=b',
+      'm.bilibili.com/video/BV1abc/?p=2&t=5',
     ],
     'yewtu.be/preferences': [],
   },
@@ -196,6 +219,7 @@ describeWithEachUrlImplementation(() => {
     'https://www.tiktok.com/link/v2?target=',
     'https://eur01.safelinks.protection.outlook.com/?url=',
     'https://out.reddit.com/t3_abc?url=',
+    'https://t.me/share/url?url=',
     'https://duckduckgo.com/l/?uddg=',
   ])('unwraps %s', (wrapper) => {
     const link = identifyLink(
@@ -208,6 +232,21 @@ describeWithEachUrlImplementation(() => {
     const innerUrl = 'https://www.youtube.com/redirect?q=vimeo.com%2F12345678';
     const link = identifyLink(`https://www.google.com/url?q=${encodeURIComponent(innerUrl)}`);
     expect(link.canonicalUrl).toBe('https://vimeo.com/12345678');
+  });
+
+  test('unwraps the base64 target of a Bing result', () => {
+    const encodedUrl = Buffer.from('https://vimeo.com/12345678?share=copy').toString('base64url');
+    const link = identifyLink(`https://www.bing.com/ck/a?!&&p=1&u=a1${encodedUrl}`);
+    expect(link.canonicalUrl).toBe('https://vimeo.com/12345678');
+  });
+
+  test('keeps a Bing result whose target is malformed', () => {
+    const url = 'https://www.bing.com/ck/a?u=a1a';
+    expect(identifyLink(url).canonicalUrl).toBe(url);
+  });
+
+  test('upgrades a short link to https', () => {
+    expect(identifyLink('http://bit.ly/Abc').canonicalUrl).toBe('https://bit.ly/Abc');
   });
 
   test('keeps http for another site, which may not serve https', () => {

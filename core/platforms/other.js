@@ -1,6 +1,7 @@
+import { findSite } from './support/otherSites.js';
 import { getWrapperTarget } from './support/redirectWrappers.js';
 import { getUntrackedQuery } from './support/trackingParameters.js';
-import { buildUrl, findDomain, getHostname } from './support/urls.js';
+import { buildUrl, getHostname, getPath } from './support/urls.js';
 
 const SHORTENER_HOSTNAMES = new Set(
   `t.co bit.ly j.mp tinyurl.com goo.gl share.google search.app ow.ly buff.ly is.gd v.gd t.ly rb.gy
@@ -9,44 +10,32 @@ const SHORTENER_HOSTNAMES = new Set(
   clck.ru amzn.to apple.co spoti.fi`.split(/\s+/),
 );
 
-/** Sites without a platform of their own that have an oEmbed endpoint or their own trackers. */
-const SITES = [
-  {
-    domain: 'dailymotion.com',
-    oembedEndpoint: 'https://www.dailymotion.com/services/oembed',
-  },
-  {
-    domain: 'reddit.com',
-    oembedEndpoint: 'https://www.reddit.com/oembed',
-    shortLinkPattern: /^\/(?:r|u|user)\/[\w-]+\/s\/\w+\/?$/,
-    trackingParameters: ['share_id', 'rdt', 'ref', 'ref_source'],
-  },
-  {
-    domain: 'rumble.com',
-    oembedEndpoint: 'https://rumble.com/api/Media/oembed.json',
-    trackingParameters: ['e9s', 'mref', 'mc', 'sci'],
-  },
-  {
-    domain: 'bilibili.com',
-    trackingParameters: `spm_id_from from_spmid spmid vd_source buvid mid up_id plat_id is_story_h5
-      share_source share_medium share_plat share_session_id share_tag share_from timestamp
-      unique_k bbid ts`.split(/\s+/),
-  },
-  { domain: 'netflix.com', trackingParameters: ['trackId', 'trkid', 'tctx'] },
-  { domain: 'loom.com', trackingParameters: ['sid'] },
-];
-
 // Any other fragment may be a client-side route that selects the video, so it is kept.
 const IGNORED_FRAGMENT_PATTERN =
   /^#(?:t=[\d:.,hms]+|(?:utm_\w+|xtor|Echobox)=.*|_=_|comments|top)?$/;
 
-function findSite(url) {
-  return SITES.find(({ domain }) => findDomain(url, [domain]));
+function getCanonicalOrigin(url, site) {
+  const subdomain = site && getHostname(url).slice(0, -site.domain.length - 1);
+  const isAlias = site?.origin && (subdomain === '' || site.aliasSubdomains.includes(subdomain));
+  // The origin omits any user name and password, which must not reach the server.
+  return isAlias ? site.origin : url.origin.toLowerCase();
 }
 
-function isShortLink(url) {
-  if (SHORTENER_HOSTNAMES.has(getHostname(url))) return /^\/[\w-][\w/-]*$/.test(url.pathname);
-  return findSite(url)?.shortLinkPattern?.test(url.pathname) ?? false;
+/** Returns the resource type of `url` and its canonical origin plus path. */
+function identifyAddress(url, site) {
+  const hostname = getHostname(url).replace(/^www\./, '');
+  const path = getPath(url);
+  if (SHORTENER_HOSTNAMES.has(hostname) && /^[\w/-]+$/.test(path)) {
+    return { type: 'short-link', address: `https://${hostname}${path}` };
+  }
+
+  const origin = getCanonicalOrigin(url, site);
+  if (site?.shortLinkPattern?.test(path)) return { type: 'short-link', address: origin + path };
+  if (site?.videoPathPattern?.test(path)) {
+    return { type: 'page', address: origin + path.replace(site.videoPathPattern, site.videoPath) };
+  }
+  // An unknown site may not serve https, or the same path without its trailing slash.
+  return { type: 'page', address: origin + url.pathname };
 }
 
 function getContentFragment(url) {
@@ -63,17 +52,14 @@ export const other = {
   getRedirectTarget: getWrapperTarget,
 
   identifyResource(url) {
-    // The origin omits any user name and password, which must not reach the server.
-    const origin = url.origin.toLowerCase();
-    const query = getUntrackedQuery(url, findSite(url)?.trackingParameters);
-    return {
-      type: isShortLink(url) ? 'short-link' : 'page',
-      canonicalUrl: origin + url.pathname + query + getContentFragment(url),
-    };
+    const site = findSite(url);
+    const { type, address } = identifyAddress(url, site);
+    const query = getUntrackedQuery(url, site?.trackingParameters);
+    return { type, canonicalUrl: address + query + getContentFragment(url) };
   },
 
   getOembedUrl({ targetUrl, type, canonicalUrl }) {
     const endpoint = findSite(targetUrl)?.oembedEndpoint;
-    return endpoint && type === 'page' ? buildUrl(endpoint, { url: canonicalUrl }) : null;
+    return endpoint && type !== 'short-link' ? buildUrl(endpoint, { url: canonicalUrl }) : null;
   },
 };

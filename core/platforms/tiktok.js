@@ -27,7 +27,7 @@ function findVideoId(url) {
 function findShortLink(url) {
   const subdomain = findCapture(getHostname(url), /^(v[mt])\./);
   const path = getPath(url);
-  if (subdomain && /^\/\w+$/.test(path)) return `https://${subdomain}.tiktok.com${path}/`;
+  if (subdomain && /^\/[\w-]+$/.test(path)) return `https://${subdomain}.tiktok.com${path}/`;
   return /^\/t\/[\w-]+$/.test(path) ? `${ORIGIN}${path}/` : null;
 }
 

@@ -26,6 +26,7 @@ function findVideoId(url) {
     findCapture(
       path,
       /^\/(?:shorts|live|embed|watch|vi?|e|w)\/(.+)/i,
+      /^\/watch%3Fv(?:%3D|=)(.+)/,
       /^\/(?:source\/|@)[^/]+\/shorts\/(.+)/,
     ),
     findDomain(url, ['youtu.be']) && path.slice(1),
