@@ -1,20 +1,22 @@
 import { rm } from 'node:fs/promises';
 
 import { startProcess } from '../test/support/childProcess.js';
-import { startDatabaseProxy } from '../test/support/databaseProxy.js';
 import { startHttpServer } from '../test/support/httpServer.js';
 import { reserveTestDatabase } from '../test/support/postgres.js';
-import { assertPortsAreFree, findFreePort } from './launcher/network.js';
+import { reservePorts } from '../test/support/reservedPorts.js';
+import { assertPortsAreFree } from './launcher/network.js';
 
 const EXPO_TEST_TIMEOUT_MS = 180_000;
 
 let database;
+let reservation;
 let ports;
 let launcher;
 
 beforeEach(async () => {
   database = reserveTestDatabase();
-  ports = { app: await findFreePort(), api: await findFreePort(), fakes: await findFreePort() };
+  reservation = await reservePorts(['app', 'api', 'fakes', 'database']);
+  ports = reservation.ports;
 });
 
 afterEach(async () => {
@@ -25,10 +27,11 @@ afterEach(async () => {
     recursive: true,
     force: true,
   });
+  await reservation.release();
 });
 
 function startLauncher({ args = [], databaseUrl = database.databaseUrl } = {}) {
-  const portArgs = Object.entries(ports).map(([name, port]) => `--${name}-port=${port}`);
+  const portArgs = ['app', 'api', 'fakes'].map((name) => `--${name}-port=${ports[name]}`);
   launcher = startProcess('npm', ['run', 'dev', '--', '--offline', ...portArgs, ...args], {
     DATABASE_URL: databaseUrl,
   });
@@ -68,10 +71,7 @@ test('explains a busy port', async () => {
 });
 
 test('explains a stopped PostgreSQL', async () => {
-  const proxy = await startDatabaseProxy(database.databaseUrl);
-  await proxy.close();
-
-  startLauncher({ databaseUrl: proxy.databaseUrl });
+  startLauncher({ databaseUrl: `postgres://developer@127.0.0.1:${ports.database}/tuckreel_dev` });
 
   await expectFailure(/Cause: PostgreSQL is not running at 127.0.0.1:\d+.*Fix: +Start it/s);
 });

@@ -4,17 +4,11 @@ import { networkInterfaces } from 'node:os';
 
 import { LaunchError } from './LaunchError.js';
 
-/** Listens on `port`, closes the listener, and returns the port that was bound. */
+/** Rejects with the system's error if `port` cannot be bound on `host`. */
 async function probePort(port, host) {
   const server = createServer().listen(port, host);
   await once(server, 'listening');
-  const boundPort = server.address().port;
   await once(server.close(), 'close');
-  return boundPort;
-}
-
-export function findFreePort() {
-  return probePort(0, '127.0.0.1');
 }
 
 /** @param {Record<string, number>} ports Keyed by the NAME of the `--NAME-port` option. */

@@ -9,8 +9,7 @@ import { RELAY_HEADERS, relayRoutes } from './relay/routes.js';
 
 /** Builds the server that hosts every fake outside service, the relay and the control routes. */
 export function buildFakesApp({ appOrigins, catalog, premiumFakes, sendRequest }) {
-  // A held response never ends by itself, so closing must not wait for open connections.
-  const app = Fastify({ forceCloseConnections: true });
+  const app = Fastify();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.register(cors, { origin: appOrigins, methods: '*', exposedHeaders: RELAY_HEADERS });

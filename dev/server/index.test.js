@@ -5,6 +5,7 @@ import { isExpiringThumbnail, PLATFORM_IDS } from '@tuckreel/core/platforms/inde
 import sharp from 'sharp';
 
 import { startHttpServer } from '../../test/support/httpServer.js';
+import { postControl } from '../../test/support/postControl.js';
 import { createTestDatabase } from '../../test/support/postgres.js';
 import { SAMPLES } from '../samples/index.js';
 import { startDevServers } from './index.js';
@@ -32,7 +33,7 @@ async function postJson(url, body) {
 
 const getMetadata = (text) =>
   postJson(`${servers.apiUrl}/metadata`, { url: readSharedLink(text).canonicalUrl });
-const controlLink = (action, body) => postJson(`${servers.fakesUrl}/control/links/${action}`, body);
+const controlLink = (action, body) => postControl(servers.fakesUrl, `links/${action}`, body);
 const fetchRelayed = (route, url, { fakesUrl } = servers) =>
   fetch(`${fakesUrl}/relay/${route}?${new URLSearchParams({ url })}`);
 const getSample = (id) => SAMPLES.find((sample) => sample.id === id);

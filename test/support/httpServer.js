@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { startHttpListener } from '@tuckreel/dev/server/httpListener.js';
 
 /**
  * Starts an HTTP server on a free loopback port.
@@ -11,22 +10,18 @@ import { createServer } from 'node:http';
 export async function startHttpServer(handleRequest) {
   const requests = [];
   let connectionCount = 0;
-  const server = createServer((request, response) => {
+  const { server, port, setHandler, close } = await startHttpListener();
+  setHandler((request, response) => {
     requests.push(request);
     handleRequest(request, response);
   });
   server.on('connection', () => (connectionCount += 1));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  const { port } = server.address();
   return {
     url: `http://127.0.0.1:${port}`,
     port,
     requests,
     getConnectionCount: () => connectionCount,
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close,
   };
 }
