@@ -18,9 +18,20 @@ function serializeError(error, depth = 0) {
   };
 }
 
+/** Pino uses an error's message when a call has none, and some libraries log errors that way. */
+function logWithFixedMessage([details, message, ...values], writeLog) {
+  const needsMessage = typeof details === 'object' && message === undefined;
+  writeLog.call(this, details, needsMessage ? 'library event' : message, ...values);
+}
+
 /** Returns Fastify's `logger` option. `stream` defaults to standard output. */
 export function createLoggerOptions({ level, stream }) {
-  return { level, stream, serializers: { err: (error) => serializeError(error) } };
+  return {
+    level,
+    stream,
+    serializers: { err: (error) => serializeError(error) },
+    hooks: { logMethod: logWithFixedMessage },
+  };
 }
 
 /** An `onResponse` hook that logs the route pattern, never the request URL or client address. */

@@ -73,7 +73,7 @@ describe('rate limit', () => {
   const createForwardedRequest = (addresses) => ({ headers: { 'x-forwarded-for': addresses } });
 
   test('admits a backlog of 200 links at once by default', async () => {
-    await startApi({ environment: { METADATA_TIMEOUT_MS: '50000' } });
+    await startApi();
 
     const responses = await Promise.all(
       Array.from({ length: 200 }, (_, index) => api.postMetadata(`${api.upstreamUrl}/${index}`)),
@@ -169,6 +169,19 @@ describe('log', () => {
     await api.app.inject('/secret?url=http://videos.test/');
 
     expect(api.logLines.join()).toContain('"statusCode":404');
+    expect(api.logLines.join()).not.toMatch(PRIVATE_TEXT_PATTERN);
+  });
+
+  test("records Fastify's warning about a second reply without the request URL", async () => {
+    await startApi();
+    api.app.get('/twice', (request, reply) => {
+      reply.send('first');
+      reply.send('second');
+    });
+
+    await api.app.inject('/twice?code=secret');
+
+    expect(api.logLines.join()).toContain('FST_ERR_REP_ALREADY_SENT');
     expect(api.logLines.join()).not.toMatch(PRIVATE_TEXT_PATTERN);
   });
 

@@ -11,15 +11,15 @@ import {
   startMetadataApi,
 } from '../../test/support/metadataApi.js';
 
-const SHORT_TIMEOUT = { METADATA_TIMEOUT_MS: '1500' };
-/** Exceeds the test timeout, so that only a byte or redirect limit can end the lookup. */
-const NO_TIMEOUT = { METADATA_TIMEOUT_MS: '600000' };
+const SHORT_TIMEOUT = { METADATA_TIMEOUT_MS: '500' };
+/** Long enough for a loaded machine to receive the start of a body before the timeout. */
+const STALLED_BODY_TIMEOUT = { METADATA_TIMEOUT_MS: '5000' };
 
 let api;
 afterEach(() => api.close());
 
 /** Resolves once the API has responded and every upstream response has been closed. */
-async function runLookup(handleRequest, environment = NO_TIMEOUT) {
+async function runLookup(handleRequest, environment) {
   const closeEvents = [];
   api = await startMetadataApi({
     environment,
@@ -75,7 +75,7 @@ test.each([
 test('keeps the tags that arrived before a body stalled', async () => {
   const result = await runLookup((request, response) => {
     response.writeHead(200, HTML_HEADERS).write(renderPage('Slow clip'));
-  }, SHORT_TIMEOUT);
+  }, STALLED_BODY_TIMEOUT);
 
   expect(result.title).toBe('Slow clip');
 });
@@ -83,7 +83,7 @@ test('keeps the tags that arrived before a body stalled', async () => {
 test('does not return half of a title when the body stalls inside it', async () => {
   const result = await runLookup((request, response) => {
     response.writeHead(200, HTML_HEADERS).write('<html><head><title>Three days in Ky');
-  }, SHORT_TIMEOUT);
+  }, STALLED_BODY_TIMEOUT);
 
   expect(result.title).toBeNull();
 });

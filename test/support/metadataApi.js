@@ -4,6 +4,12 @@ import { createHttpClient } from '@tuckreel/backend/metadata/httpClient.js';
 
 import { startHttpServer } from './httpServer.js';
 
+const BASE_ENVIRONMENT = {
+  DATABASE_URL: 'postgres://unused',
+  // Exceeds the test timeout, so that a lookup times out only in a test that sets this.
+  METADATA_TIMEOUT_MS: '600000',
+};
+
 export const HTML_HEADERS = { 'content-type': 'text/html; charset=utf-8' };
 
 export const renderPage = (title) =>
@@ -25,7 +31,7 @@ export async function startMetadataApi({ handleRequest, environment, guardOption
   });
   const logLines = [];
   const app = buildApp({
-    config: loadConfig({ DATABASE_URL: 'postgres://unused', ...environment }),
+    config: loadConfig({ ...BASE_ENVIRONMENT, ...environment }),
     sendRequest: httpClient.sendRequest,
     logStream: { write: (line) => logLines.push(line) },
   });
