@@ -5,8 +5,11 @@ import { HttpError } from '../errors.js';
 export const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57)/;
+/**
+ * SQLSTATE classes: connection exception, invalid authorization, invalid catalog name, insufficient
+ * resources and operator intervention.
+ */
+const OUTAGE_SQLSTATE_PATTERN = /^(08|28|3D|53|57)/;
 
 function rethrowDatabaseError(error) {
   const isStatementError =
@@ -18,30 +21,22 @@ function rethrowDatabaseError(error) {
 }
 
 /**
- * Returns `query`, `connect` and `end` of a pg.Pool. A failed or lost connection rejects with
+ * Returns `query` and `end` of a pg.Pool. A failed or lost connection rejects with
  * 503 `database_unavailable`; the pool reconnects on the next call.
  */
-export function createPool({ databaseUrl, queryTimeoutMs = QUERY_TIMEOUT_MS }) {
+export function createPool({ databaseUrl }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: queryTimeoutMs,
+    query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
   });
   // A dropped connection also emits 'error', which would end the process without a listener.
   // The pool discards that client, and any query that it was running rejects.
   pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
 
   return {
     query: (text, values) => pool.query(text, values).catch(rethrowDatabaseError),
-    async connect() {
-      const client = await pool.connect().catch(rethrowDatabaseError);
-      return {
-        query: (text, values) => client.query(text, values).catch(rethrowDatabaseError),
-        release: (shouldDestroy) => client.release(shouldDestroy),
-      };
-    },
     end: () => pool.end(),
   };
 }

@@ -1,5 +1,7 @@
+import { jest } from '@jest/globals';
+
 import { startDatabaseProxy } from '../../test/support/databaseProxy.js';
-import { createTestDatabase } from '../../test/support/postgres.js';
+import { createTestDatabase, reserveTestDatabase } from '../../test/support/postgres.js';
 import { createPool } from './pool.js';
 
 const OUTAGE_ERROR = { statusCode: 503, code: 'database_unavailable' };
@@ -15,10 +17,11 @@ afterAll(() => database.drop());
 
 beforeEach(async () => {
   proxy = await startDatabaseProxy(database.databaseUrl);
-  pool = createPool({ databaseUrl: proxy.databaseUrl, queryTimeoutMs: 2000 });
+  pool = createPool({ databaseUrl: proxy.databaseUrl });
 });
 
 afterEach(async () => {
+  jest.useRealTimers();
   await proxy.close();
   await pool.end();
 });
@@ -27,14 +30,19 @@ test('passes the error of a failed statement through', async () => {
   await expect(pool.query('SELECT 1 / 0')).rejects.toMatchObject({ code: '22012' });
 });
 
-test('reports an outage when the connection drops during a transaction', async () => {
-  const client = await pool.connect();
-  await client.query('BEGIN');
+test('reports an outage when the connection drops', async () => {
+  await pool.query('SELECT 1');
 
   proxy.setMode('disconnect');
 
-  await expect(client.query('COMMIT')).rejects.toMatchObject(OUTAGE_ERROR);
-  client.release();
+  await expect(pool.query('SELECT 1')).rejects.toMatchObject(OUTAGE_ERROR);
+});
+
+test('reports an outage when the database does not exist', async () => {
+  const missingPool = createPool(reserveTestDatabase());
+
+  await expect(missingPool.query('SELECT 1')).rejects.toMatchObject(OUTAGE_ERROR);
+  await missingPool.end();
 });
 
 test('reports an outage when PostgreSQL terminates the session', async () => {
@@ -44,9 +52,12 @@ test('reports an outage when PostgreSQL terminates the session', async () => {
 });
 
 test('replaces a connection that stopped responding', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick'] });
   await pool.query('SELECT 1');
   proxy.setMode('discard');
-  await expect(pool.query('SELECT 1')).rejects.toMatchObject(OUTAGE_ERROR);
+  const queryError = pool.query('SELECT 1').catch((error) => error);
+  await jest.runAllTimersAsync();
+  expect(await queryError).toMatchObject(OUTAGE_ERROR);
 
   proxy.setMode('forward');
 
