@@ -7,7 +7,7 @@ import { createApiClient } from '@tuckreel/frontend/services/api/apiClient.js';
 import {
   RETURN_URL,
   SUGGESTION_REQUEST,
-  buildBackupText,
+  buildUploadText,
   createDriveSession,
   getTimestamp,
   grantConsent,
@@ -173,7 +173,7 @@ describe.each([
       ({ email, receipt, sessionToken } = await createDriveSession(server));
     });
 
-    const uploadBackup = (fields) => api.uploadBackup(buildBackupText(fields), { sessionToken });
+    const uploadBackup = (fields) => api.uploadBackup(buildUploadText(fields), { sessionToken });
 
     async function uploadDays(days, fields) {
       for (const day of days) await uploadBackup({ day, ...fields });
@@ -191,7 +191,7 @@ describe.each([
     });
 
     test('downloads the uploaded text in a later session of the account', async () => {
-      const text = buildBackupText({ videoCount: 5000, futureField: true });
+      const text = buildUploadText({ videoCount: 5000, futureField: true });
       const { id } = await api.uploadBackup(text, { sessionToken });
       const later = await createDriveSession(server, { email });
       expect(await api.downloadBackup(id, { sessionToken: later.sessionToken })).toBe(text);
@@ -223,6 +223,13 @@ describe.each([
       expect(await listDays()).toEqual([1]);
     });
 
+    test('keeps a retried upload that five backups of another install have followed', async () => {
+      const backup = await uploadBackup();
+      await uploadDays([2, 3, 4, 5, 6], { installId: randomUUID() });
+      await uploadBackup();
+      expect(await api.listBackups({ sessionToken })).toContainEqual(backup);
+    });
+
     test("keeps another install's newest backup beyond the five", async () => {
       await uploadDays([1, 2], { installId: randomUUID() });
       await uploadDays([3, 4, 5, 6, 7, 8]);
@@ -249,7 +256,7 @@ describe.each([
     });
 
     test('accepts a file with a byte-order mark, CRLF and another key order', async () => {
-      const entries = Object.entries(JSON.parse(buildBackupText({ videoCount: 2 }))).reverse();
+      const entries = Object.entries(JSON.parse(buildUploadText({ videoCount: 2 }))).reverse();
       const text = JSON.stringify(Object.fromEntries(entries), null, 2).replaceAll('\n', '\r\n');
       expect(await api.uploadBackup(`\ufeff${text}\r\n`, { sessionToken })).toMatchObject({
         videoCount: 2,
@@ -257,18 +264,18 @@ describe.each([
     });
 
     test.each([
-      ['a truncated file', buildBackupText().slice(0, -1), 'invalid_request', 400],
-      ['trailing text', `${buildBackupText()}{}`, 'invalid_request', 400],
+      ['a truncated file', buildUploadText().slice(0, -1), 'invalid_request', 400],
+      ['trailing text', `${buildUploadText()}{}`, 'invalid_request', 400],
       ['a large file that is not JSON', 'x'.repeat(5_000_000), 'invalid_request', 400],
       ['a JSON array', '[[1]]', 'invalid_request', 400],
       [
         'a file without installId',
-        buildBackupText({ installId: undefined }),
+        buildUploadText({ installId: undefined }),
         'invalid_request',
         400,
       ],
       ['a newer schema version', '{"schemaVersion":2}', 'backup_newer_version', 422],
-      ['an empty library', buildBackupText({ videoCount: 0 }), 'backup_empty', 422],
+      ['an empty library', buildUploadText({ videoCount: 0 }), 'backup_empty', 422],
     ])('rejects %s', async (description, text, code, status) => {
       await expect(api.uploadBackup(text, { sessionToken })).rejects.toMatchObject({
         code,
@@ -307,7 +314,7 @@ describe.each([
       await uploadBackup();
       await server.expireReceipt(receipt);
       const [{ id }] = await api.listBackups({ sessionToken });
-      expect(await api.downloadBackup(id, { sessionToken })).toBe(buildBackupText());
+      expect(await api.downloadBackup(id, { sessionToken })).toBe(buildUploadText());
     });
 
     test("uploads again after the session's receipt is renewed", async () => {

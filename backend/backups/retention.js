@@ -15,20 +15,19 @@ export function sortNewestFirst(backups) {
 }
 
 /**
- * Selects the backups that stay in the drive after an upload: the latest five, plus each other
- * install's newest backup until the uploading install has restored it.
+ * Selects the backups that stay in the drive after an upload: the latest five, plus each install's
+ * newest backup unless the uploading install has restored it.
  *
  * @param {{ installId: string, createdAt: string }[]} backups In upload order, latest first.
  *   `createdAt` comes from a phone's clock, so it cannot decide which file is obsolete.
- * @param {{ installId: string, restoredBackups: object[] }} envelope The uploaded backup's envelope.
+ * @param {{ restoredBackups: object[] }} envelope The uploaded backup's envelope.
  */
-export function selectRetainedBackups(backups, { installId, restoredBackups }) {
+export function selectRetainedBackups(backups, { restoredBackups }) {
   // The earliest copy wins, so that concurrent retries of one upload select the same file.
   const distinctBackups = backups.filter(
     (backup) => backup === backups.findLast((other) => isSameBackup(other, backup)),
   );
   const isProtected = (backup) =>
-    backup.installId !== installId &&
     backup === distinctBackups.find((other) => other.installId === backup.installId) &&
     !restoredBackups.some((restored) => isSameBackup(restored, backup));
 

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { MAX_BACKUP_BYTES } from '@tuckreel/core/schemas/backupEnvelope.js';
 
 import { MAX_BUFFERED_BYTES } from './uploadLimits.js';
-import { buildBackupText, createDriveSession } from '../../test/support/premiumRequests.js';
+import { buildUploadText, createDriveSession } from '../../test/support/premiumRequests.js';
 import { startPremiumServers } from '../../test/support/premiumServers.js';
 
 let server;
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 const uploadBackup = (day, { api } = server) =>
-  api.uploadBackup(buildBackupText({ day }), { sessionToken });
+  api.uploadBackup(buildUploadText({ day }), { sessionToken });
 const getTrashedFiles = () => server.getDriveFiles(email).filter((file) => file.trashed);
 
 async function uploadFiveBackups() {

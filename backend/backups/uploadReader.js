@@ -1,9 +1,4 @@
-import {
-  BACKUP_SCHEMA_VERSION,
-  backupEnvelopeSchema,
-} from '@tuckreel/core/schemas/backupEnvelope.js';
-
-import { HttpError } from '../errors.js';
+import { validateEnvelope } from './envelope.js';
 import { createEnvelopeParser } from './envelopeParser.js';
 
 /**
@@ -32,23 +27,5 @@ export async function readUpload(body) {
     document = undefined;
     body.resume();
   }
-  return { envelope: parseEnvelope(document), chunks, byteCount };
-}
-
-function parseEnvelope(document) {
-  if (document === undefined) {
-    throw new HttpError(400, 'invalid_request', 'body is not a complete JSON backup file');
-  }
-  if (document?.schemaVersion > BACKUP_SCHEMA_VERSION) {
-    throw new HttpError(422, 'backup_newer_version', 'Backup from a newer version');
-  }
-  const { data: envelope, error } = backupEnvelopeSchema.safeParse(document);
-  if (error) {
-    const [{ path, message }] = error.issues;
-    throw new HttpError(400, 'invalid_request', `${['body', ...path].join('/')} ${message}`);
-  }
-  if (envelope.videos.length === 0) {
-    throw new HttpError(422, 'backup_empty', 'An empty library is not backed up.');
-  }
-  return envelope;
+  return { envelope: validateEnvelope(document), chunks, byteCount };
 }

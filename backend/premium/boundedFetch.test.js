@@ -24,7 +24,7 @@ test('times out an endless body after garbage collection', async () => {
     response.on('close', () => clearInterval(timer));
   });
   await expect(fetchText({ timeoutMs: 1000 })).rejects.toMatchObject({ name: 'TimeoutError' });
-}, 20_000);
+});
 
 test('limits the body to maxBytes', async () => {
   server = await startHttpServer((request, response) => response.end('12345'));

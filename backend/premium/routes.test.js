@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { startDatabaseProxy } from '../../test/support/databaseProxy.js';
 import {
   SUGGESTION_REQUEST,
-  buildBackupText,
+  buildUploadText,
   createDriveSession,
   grantConsent,
   startSignIn,
@@ -96,7 +96,7 @@ describe('after successful and failed requests', () => {
     const pendingGrant = await grantConsent(instance);
     const pendingSignIn = await startSignIn(instance);
     const appStoreReceipt = await server.issueReceipt({ store: 'app_store' });
-    const { id } = await api.uploadBackup(buildBackupText(), { sessionToken });
+    const { id } = await api.uploadBackup(buildUploadText(), { sessionToken });
     await api.downloadBackup(id, { sessionToken });
     await api.suggestTags(SUGGESTION_REQUEST, { receipt: appStoreReceipt });
 
@@ -104,8 +104,8 @@ describe('after successful and failed requests', () => {
     await server.sendControl('drive', { email, action: 'rate-limit' });
     await Promise.allSettled([
       api.suggestTags({ ...SUGGESTION_REQUEST, title: 'Lemon tart' }, { receipt }),
-      api.uploadBackup(buildBackupText({ day: 2 }), { sessionToken }),
-      api.uploadBackup(buildBackupText().slice(0, -1), { sessionToken }),
+      api.uploadBackup(buildUploadText({ day: 2 }), { sessionToken }),
+      api.uploadBackup(buildUploadText().slice(0, -1), { sessionToken }),
     ]);
 
     sensitiveValues = [

@@ -5,7 +5,7 @@ import { startHttpServer } from '../../test/support/httpServer.js';
 import {
   RETURN_URL,
   SUGGESTION_REQUEST,
-  buildBackupText,
+  buildUploadText,
   createDriveSession,
   startSignIn,
 } from '../../test/support/premiumRequests.js';
@@ -18,14 +18,13 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const SHORT_TIMEOUT_MS = 2000;
-// Longer than a test may run, so that only a size limit or validation can end the request.
-const LONG_TIMEOUT_MS = 600_000;
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
 function* generateSpaces() {
   for (;;) yield Buffer.alloc(65_536, ' ');
 }
 
+// Without `timeoutMs`, only a size limit or validation can end the request within the test.
 const FAULTS = [
   { fault: 'no response', timeoutMs: SHORT_TIMEOUT_MS, respond() {} },
   {
@@ -59,7 +58,7 @@ const suggestTagsWith = (store) => async (api) =>
 
 async function uploadBackup(api) {
   const { sessionToken } = await createDriveSession(server);
-  return { sessionToken, ...(await api.uploadBackup(buildBackupText(), { sessionToken })) };
+  return { sessionToken, ...(await api.uploadBackup(buildUploadText(), { sessionToken })) };
 }
 
 async function downloadBackup(api) {
@@ -67,68 +66,91 @@ async function downloadBackup(api) {
   return api.downloadBackup(id, { sessionToken });
 }
 
+async function listBackups(api) {
+  const { sessionToken } = await createDriveSession(server);
+  return api.listBackups({ sessionToken });
+}
+
+// Only `timeoutSetting` is shortened. Every request that it applies to fails with the same `code`,
+// so the result is the same when a loaded machine delays a healthy endpoint.
 const ENDPOINTS = [
-  ['App Store status', '/inApps/', suggestTagsWith('app_store'), 'app_store_unavailable'],
-  ['Google Play token', 'oauth2.', suggestTagsWith('google_play'), 'google_play_unavailable'],
-  [
-    'Google Play subscription',
-    '/subscriptionsv2/',
-    suggestTagsWith('google_play'),
-    'google_play_unavailable',
-  ],
-  ['model', '/chat/', suggestTagsWith('google_play'), 'suggestions_unavailable'],
-  ['Drive token', 'oauth2.', downloadBackup, 'drive_unavailable'],
-  ['Drive list', '/files?q=', uploadBackup, 'drive_unavailable'],
-  ['Drive upload', 'upload_id=', uploadBackup, 'drive_unavailable'],
-  ['Drive file', '/files/', downloadBackup, 'drive_unavailable'],
-  // Once the relay has started, the server can only close the connection.
-  [
-    'Drive download',
-    'alt=media',
-    downloadBackup,
-    expect.stringMatching(/^(drive_unavailable|network_error)$/),
-  ],
+  {
+    name: 'App Store status',
+    urlPart: '/inApps/',
+    callApi: suggestTagsWith('app_store'),
+    code: 'app_store_unavailable',
+  },
+  {
+    name: 'Google Play token',
+    urlPart: 'oauth2.',
+    callApi: suggestTagsWith('google_play'),
+    code: 'google_play_unavailable',
+  },
+  {
+    name: 'Google Play subscription',
+    urlPart: '/subscriptionsv2/',
+    callApi: suggestTagsWith('google_play'),
+    code: 'google_play_unavailable',
+  },
+  {
+    name: 'model',
+    urlPart: '/chat/',
+    timeoutSetting: 'MODEL_TIMEOUT_MS',
+    callApi: suggestTagsWith('google_play'),
+    code: 'suggestions_unavailable',
+  },
+  { name: 'Drive token', urlPart: 'oauth2.', callApi: listBackups, code: 'drive_unavailable' },
+  { name: 'Drive list', urlPart: '/files?q=', callApi: listBackups, code: 'drive_unavailable' },
+  { name: 'Drive file', urlPart: '/files/', callApi: downloadBackup, code: 'drive_unavailable' },
+  {
+    name: 'Drive upload',
+    urlPart: 'upload_id=',
+    timeoutSetting: 'DRIVE_TRANSFER_TIMEOUT_MS',
+    callApi: uploadBackup,
+    code: 'drive_unavailable',
+  },
+  {
+    name: 'Drive download',
+    urlPart: 'alt=media',
+    timeoutSetting: 'DRIVE_TRANSFER_TIMEOUT_MS',
+    callApi: downloadBackup,
+    // Once the relay has started, the server can only close the connection.
+    code: expect.stringMatching(/^(drive_unavailable|network_error)$/),
+  },
 ];
 
-describe.each(FAULTS)('$fault', ({ respond, timeoutMs = LONG_TIMEOUT_MS }) => {
+describe.each(FAULTS)('$fault', ({ respond, timeoutMs }) => {
   /** Runs `action` on an API whose requests that match `urlPart` go to a faulty server. */
-  async function runWithFault(urlPart, action) {
+  async function runWithFault({ urlPart, timeoutSetting = 'SERVICE_TIMEOUT_MS' }, action) {
     const responseClosures = [];
     const faultyServer = await startHttpServer((request, response) => {
       responseClosures.push(new Promise((resolve) => response.on('close', resolve)));
       respond(response);
     });
     const instance = await server.startApi({
-      environment: {
-        SERVICE_TIMEOUT_MS: timeoutMs,
-        MODEL_TIMEOUT_MS: timeoutMs,
-        DRIVE_TRANSFER_TIMEOUT_MS: timeoutMs,
-      },
+      environment: timeoutMs && { [timeoutSetting]: timeoutMs },
       intercept: (url, options) =>
-        url.includes(urlPart)
-          ? fetch(faultyServer.url, options)
-          : // Healthy endpoints are exempt from the short timeout, which a loaded machine can exceed.
-            server.fakes.transport.fetch(url, { ...options, signal: null }),
+        url.includes(urlPart) ? fetch(faultyServer.url, options) : null,
     });
     try {
       const result = await action(instance).catch((error) => error);
       await Promise.all(responseClosures);
       return result;
     } finally {
-      await faultyServer.close();
+      await Promise.all([faultyServer.close(), instance.stop()]);
     }
   }
 
   test.concurrent.each(ENDPOINTS)(
-    'from the %s endpoint is cut off',
-    async (name, urlPart, callApi, code) => {
-      expect(await runWithFault(urlPart, ({ api }) => callApi(api))).toMatchObject({ code });
+    'from the $name endpoint fails the request',
+    async ({ callApi, code, ...endpoint }) => {
+      expect(await runWithFault(endpoint, ({ api }) => callApi(api))).toMatchObject({ code });
     },
   );
 
   test.concurrent('from the Drive account endpoint fails the sign-in', async () => {
     const { authorizationUrl } = await startSignIn(server);
-    const finalUrl = await runWithFault('/about', (instance) =>
+    const finalUrl = await runWithFault({ urlPart: '/about' }, (instance) =>
       instance.submitConsent(authorizationUrl),
     );
     expect(finalUrl).toBe(`${RETURN_URL}?error=failed`);

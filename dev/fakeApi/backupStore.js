@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { validateEnvelope } from '@tuckreel/backend/backups/envelope.js';
 import {
   isSameBackup,
   selectRetainedBackups,
   sortNewestFirst,
 } from '@tuckreel/backend/backups/retention.js';
-import {
-  BACKUP_SCHEMA_VERSION,
-  MAX_BACKUP_BYTES,
-  backupEnvelopeSchema,
-  backupListSchema,
-  backupSummarySchema,
-} from '@tuckreel/core/schemas/backupEnvelope.js';
+import { checkBackupSize } from '@tuckreel/backend/backups/uploadLimits.js';
+import { backupListSchema, backupSummarySchema } from '@tuckreel/core/schemas/backupEnvelope.js';
 
-import { createApiError, parseRequest } from './errors.js';
+import { createApiError } from './errors.js';
 
 /** The backups of one drive account. */
 export function createBackupStore() {
@@ -44,15 +40,11 @@ export function createBackupStore() {
 }
 
 function parseEnvelope(text) {
-  if (Buffer.byteLength(text) > MAX_BACKUP_BYTES) throw createApiError('backup_too_large');
-  let file;
   try {
-    file = JSON.parse(text.trimStart());
-  } catch {
-    throw createApiError('invalid_request');
+    checkBackupSize(Buffer.byteLength(text));
+    // `trimStart` also removes a byte-order mark.
+    return validateEnvelope(JSON.parse(text.trimStart()));
+  } catch (error) {
+    throw createApiError(error.code ?? 'invalid_request');
   }
-  if (file?.schemaVersion > BACKUP_SCHEMA_VERSION) throw createApiError('backup_newer_version');
-  const envelope = parseRequest(backupEnvelopeSchema, file);
-  if (envelope.videos.length === 0) throw createApiError('backup_empty');
-  return envelope;
 }

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { fork, spawn } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
@@ -29,7 +29,6 @@ export function startProcess(command, args, environment = {}) {
   });
 
   return {
-    pid: child.pid,
     result,
     signalProcess: (signal) => child.kill(signal),
     signalGroup: (signal) => isClosed || process.kill(-child.pid, signal),
@@ -39,6 +38,36 @@ export function startProcess(command, args, environment = {}) {
         await once(events, 'change');
       }
       return pattern.exec(output);
+    },
+  };
+}
+
+/**
+ * Forks a server whose first IPC message is its URL. The arguments are those of `fork`.
+ * `requestReport` sends it a message and resolves to its reply.
+ */
+export async function forkServer(moduleUrl, args, options) {
+  const modulePath = fileURLToPath(moduleUrl);
+  const child = fork(modulePath, args, options);
+  const exitEvent = once(child, 'exit');
+
+  async function receiveMessage() {
+    const exitFailure = exitEvent.then(([exitCode, signal]) => {
+      throw new Error(`${modulePath} exited with ${signal ?? exitCode} before sending a message.`);
+    });
+    const [message] = await Promise.race([once(child, 'message'), exitFailure]);
+    return message;
+  }
+
+  return {
+    url: await receiveMessage(),
+    requestReport() {
+      child.send('report');
+      return receiveMessage();
+    },
+    async stop() {
+      child.kill();
+      await exitEvent;
     },
   };
 }

@@ -1,7 +1,9 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
+import { buildBackupText } from './backupFiles.js';
+
 export const RETURN_URL = 'tuckreel://drive-sign-in';
-export const INSTALL_ID = '3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b';
+const INSTALL_ID = '3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b';
 
 export const SUGGESTION_REQUEST = {
   title: 'Lemon pasta in ten minutes',
@@ -13,9 +15,8 @@ export const SUGGESTION_REQUEST = {
 export const getTimestamp = (day) => new Date(Date.UTC(2026, 0, day)).toISOString();
 
 /** Returns a file with a valid envelope. The rows are not complete videos. */
-export function buildBackupText({ day = 1, videoCount = 1, ...fields } = {}) {
-  return JSON.stringify({
-    schemaVersion: 1,
+export function buildUploadText({ day = 1, videoCount = 1, ...fields } = {}) {
+  return buildBackupText({
     createdAt: getTimestamp(day),
     appVersion: '1.0.0',
     installId: INSTALL_ID,
@@ -24,9 +25,6 @@ export function buildBackupText({ day = 1, videoCount = 1, ...fields } = {}) {
       url: `https://videos.example.test/clips/${index}`,
       title: `Crème brûlée 🍮 プリン ${index}`,
     })),
-    tags: [],
-    videoTags: [],
-    habits: [],
     ...fields,
   });
 }

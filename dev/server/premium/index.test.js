@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { createApiClient } from '@tuckreel/frontend/services/api/apiClient.js';
 
 import { createTestDatabase } from '../../../test/support/postgres.js';
-import { buildBackupText, createDriveSession } from '../../../test/support/premiumRequests.js';
+import { buildUploadText, createDriveSession } from '../../../test/support/premiumRequests.js';
 import { postControl } from '../../../test/support/postControl.js';
 import { submitConsentForm } from '../../../test/support/premiumServers.js';
 import { startDevServers } from '../index.js';
@@ -39,12 +39,12 @@ afterEach(async () => {
 test('keeps sessions, receipts and backups across a restart', async () => {
   const api = await startServers();
   const { sessionToken } = await createDriveSession({ api, issueReceipt, submitConsent });
-  const { id } = await api.uploadBackup(buildBackupText(), { sessionToken });
+  const { id } = await api.uploadBackup(buildUploadText(), { sessionToken });
   await servers.stop();
 
   const restartedApi = await startServers();
-  await restartedApi.uploadBackup(buildBackupText({ day: 2 }), { sessionToken });
-  expect(await restartedApi.downloadBackup(id, { sessionToken })).toBe(buildBackupText());
+  await restartedApi.uploadBackup(buildUploadText({ day: 2 }), { sessionToken });
+  expect(await restartedApi.downloadBackup(id, { sessionToken })).toBe(buildUploadText());
 });
 
 test("lets the app's origin read an authorization error", async () => {
