@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
 import { checkPremiumSettings, premiumEnvironmentShape } from './premium/config.js';
+import {
+  createListSchema,
+  nonNegativeIntegerSchema,
+  positiveIntegerSchema,
+} from './settingSchemas.js';
 
 const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must be a comma-separated list of IP addresses or CIDR ranges',
@@ -11,17 +16,13 @@ const serverEnvironmentShape = {
     .string({ error: 'is required, for example postgres://user:password@host:5432/tuckreel' })
     .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres:// or postgresql://' }),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: nonNegativeIntegerSchema.max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
-  TRUST_PROXY: z
-    .string()
-    .transform((text) => text.split(/\s*,\s*/))
-    .pipe(z.array(addressRangeSchema))
-    .optional(),
-  METADATA_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
-  // The app waits 6 seconds for the server, so a partial result must leave before then.
-  METADATA_TIMEOUT_MS: z.coerce.number().int().positive().default(5000),
-  METADATA_CACHE_TTL_SECONDS: z.coerce.number().int().nonnegative().default(300),
+  TRUST_PROXY: createListSchema(addressRangeSchema).optional(),
+  METADATA_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(600),
+  // Below the app's 6-second request timeout, so that the app receives a partial result.
+  METADATA_TIMEOUT_MS: positiveIntegerSchema.default(5000),
+  METADATA_CACHE_TTL_SECONDS: nonNegativeIntegerSchema.default(300),
 };
 
 const environmentSchema = z

@@ -12,8 +12,8 @@ export function addShutdownHandler(logger, closeResources) {
     await closeResources();
   });
 
-  // Under npm, a signal to the process group arrives twice. close-with-grace would treat the
-  // second one as an order to exit at once.
+  // Under npm, a signal to the process group arrives twice. close-with-grace would exit
+  // immediately on the second one.
   const firstSignal = new Promise((resolve) => {
     for (const signal of STOP_SIGNALS) process.on(signal, resolve);
   });

@@ -8,8 +8,8 @@ import { CONNECTION_TIMEOUT_MS } from './pool.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url));
 
 /**
- * Applies the pending migrations in one transaction. Server processes that start together take
- * turns on an advisory lock.
+ * Applies the pending migrations in one transaction. An advisory lock serializes server processes
+ * that start concurrently.
  *
  * @returns {Promise<string[]>} The names of the migrations that this call applied.
  */

@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { sendPage, startMetadataApi } from '../../test/support/metadataApi.js';
 
 const ALLOWED_RECORD = { address: '127.0.0.1', family: 4 };
-/** The upstream server's own address in a spelling that the test guard does not allow. */
+/** The upstream server's own address in a notation that the test guard does not allow. */
 const FORBIDDEN_RECORD = { address: '::ffff:127.0.0.1', family: 6 };
 
 const handleRequest = (request, response) => sendPage(response, 'Internal dashboard');

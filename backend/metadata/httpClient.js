@@ -24,7 +24,7 @@ function encodeLocation(location) {
   return location?.replace(/[\x80-\xff]/g, encodeByte) ?? null;
 }
 
-/** Stream errors reach whoever iterates the result, so the listeners here ignore them. */
+/** Stream errors reach the consumer of the result, so the listeners here ignore them. */
 function decompressBody(response) {
   const encoding = getHeader(response, 'content-encoding')?.toLowerCase();
   const createDecompressor = DECOMPRESSOR_FACTORIES.get(encoding);

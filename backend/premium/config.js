@@ -2,6 +2,12 @@ import { X509Certificate, createPrivateKey } from 'node:crypto';
 
 import { z } from 'zod';
 
+import {
+  createListSchema,
+  nonNegativeIntegerSchema,
+  positiveIntegerSchema,
+} from '../settingSchemas.js';
+
 const ENCRYPTION_KEY_BYTES = 32;
 
 /** Each service is configured by all of its settings, or disabled by none of them. */
@@ -35,19 +41,6 @@ function isParsableBy(parse) {
   };
 }
 
-function createListSchema(itemSchema = z.string()) {
-  return z
-    .string()
-    .transform((text) =>
-      text
-        .split(',')
-        .map((item) => item.trim())
-        .filter(Boolean),
-    )
-    .pipe(z.array(itemSchema).min(1));
-}
-
-const positiveIntegerSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 
 const privateKeySchema = z
@@ -102,7 +95,7 @@ export const premiumEnvironmentShape = {
   MODEL_TIMEOUT_MS: positiveIntegerSchema.default(15_000),
 
   SERVICE_TIMEOUT_MS: positiveIntegerSchema.default(8000),
-  RECEIPT_CACHE_TTL_SECONDS: z.coerce.number().int().nonnegative().default(60),
+  RECEIPT_CACHE_TTL_SECONDS: nonNegativeIntegerSchema.default(60),
   PREMIUM_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(300),
   PURCHASE_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(60),
 };

@@ -9,7 +9,7 @@ const MAX_CACHE_ENTRY_COUNT = 10_000;
 /**
  * @typedef {object} StoreClient
  * @property {(token: string) => Promise<{ id: string, expiresAt: number } | null>} findPurchase
- *   Resolves to null for a token that grants nothing, and rejects when the store cannot be asked.
+ *   Resolves to null for a token that grants nothing, and rejects when the store is unavailable.
  */
 
 /** @param {{ storeClients: Record<string, StoreClient>, cacheTtlMs: number }} dependencies */

@@ -89,7 +89,7 @@ async function createDatabase(databaseUrl) {
 
 async function ensureWritableDatabase(databaseUrl) {
   try {
-    // The migration runner drops the SQLSTATE of this failure, so it is provoked here first.
+    // The migration runner drops the SQLSTATE of this failure, so the privilege is checked first.
     await runQuery(databaseUrl, 'BEGIN; CREATE TABLE privilege_check (); ROLLBACK');
   } catch (error) {
     if (error.code !== SQLSTATE.unknownDatabase) throw error;

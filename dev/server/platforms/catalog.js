@@ -64,7 +64,7 @@ export function createCatalog({ isOffline }) {
   );
 
   return {
-    /** @returns {FakeVideo | null} The video at any spelling of `url`. */
+    /** @returns {FakeVideo | null} The video with the same canonical URL as `url`. */
     findVideo(url) {
       const link = readSharedLink(url);
       if (link.error) return null;

@@ -68,7 +68,7 @@ export function renderVideoPage(video) {
   return renderDocument(tags, { head });
 }
 
-/** The page for a missing video: the site's frame without the video's tags. */
+/** The page for a missing video: the site's title and no video tags. */
 export function renderEmptyPage({ platform }) {
   return renderDocument({ title: platform === 'youtube' ? ' - YouTube' : getSiteName(platform) });
 }
