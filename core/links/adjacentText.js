@@ -22,6 +22,11 @@ export function removeAdjacentText(url) {
 
   const prefix = url.slice(0, findLinkEndIndex(url.slice(0, textIndex), 0));
   const link = identifyLink(prefix);
+  if (link?.hasVideoPath) {
+    // On these sites a title slug can follow the id, and more path segments can follow the slug.
+    const isSlug = url.includes('/', textIndex) || identifyLink(url)?.hasVideoPath;
+    return isSlug ? url : prefix;
+  }
   return link && link.type !== 'page' ? prefix : url;
 }
 

@@ -13,8 +13,11 @@ const TERMINATOR_RANGES = [
   '\\uffe0-\\uffff', // Full-width signs, replacement characters
 ];
 
-// Matches a terminator, a bracket, or the separator in a list of links.
-const BOUNDARY_PATTERN = new RegExp(`[${TERMINATOR_RANGES.join('')}()[\\]{}]|[,;|]https?://`, 'gi');
+// Matches a BBCode closing tag, a terminator, a bracket, or the separator in a list of links.
+const BOUNDARY_PATTERN = new RegExp(
+  `\\[/[a-z]{1,10}\\]|[${TERMINATOR_RANGES.join('')}()[\\]{}]|[,;|]https?://`,
+  'gi',
+);
 
 const SLUG_CONTINUATION_PATTERN = /^\u200c|^[^\s:]*?[-/?&=]\w/;
 const SLUG_LOOKAHEAD_LENGTH = 40;

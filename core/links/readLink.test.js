@@ -28,6 +28,7 @@ describeWithEachUrlImplementation(() => {
         '{URL}',
         '[URL](https://example.com/other)',
         '<a href="URL">clip</a>',
+        '[url]URL[/url]',
         '`URL`',
         '**URL**',
         '_URL_',
@@ -77,6 +78,14 @@ describeWithEachUrlImplementation(() => {
       expect(readSharedLink(VIDEO_URL + text).url).toBe(VIDEO_URL);
     });
 
+    test.each([
+      ['https://www.bilibili.com/video/BV1abc', '快看'],
+      ['https://www.nicovideo.jp/watch/sm123', 'です'],
+      ['https://www.dailymotion.com/video/x8abc', '에서'],
+    ])('separates the other-site video %s from the adjacent text %j', (url, text) => {
+      expect(readSharedLink(url + text).url).toBe(url);
+    });
+
     test('separates a short link from adjacent text', () => {
       expect(readSharedLink('https://vm.tiktok.com/ZMabc123/快看').url).toBe(
         'https://vm.tiktok.com/ZMabc123/',
@@ -87,6 +96,8 @@ describeWithEachUrlImplementation(() => {
       'https://example.org/wiki/Noodles_(film)',
       'https://example.org/動画/2020年',
       'https://www.reddit.com/r/kochen/comments/1abc/käse_spätzle/',
+      'https://www.reddit.com/r/kochen/comments/1abc/käse_spätzle/k2/',
+      'https://www.dailymotion.com/video/x8abc_crème',
       'https://example.org/clips/Dr.No',
       'https://www.youtube.com/watch?v=Pasta10min_&ab_channel=Small.Kitchen',
       'https://пример.рф/видео',

@@ -160,7 +160,8 @@ const SPELLINGS = {
       'example.org/clip#t=30',
       'example.org/clip#:~:text=noodles',
     ],
-    'example.org/clip#/video/1': [],
+    'example.org/clip#/video/1': ['example.org/clip#/video/1?utm_source=a'],
+    'example.org/#/watch?id=1': ['example.org/#/watch?fbclid=a&id=1'],
     'example.org/clip#video-2': [],
     'example.org/clip?signature=a%20b+c': [],
     'example.org/caf%C3%A9': ['example.org/café', 'example.org/caf%c3%a9'],
@@ -187,6 +188,7 @@ const SPELLINGS = {
     'example.org/clip?usp=1&share_id=2': [],
     'live.bilibili.com/123': [],
     't.co/Abc': ['t.co/Abc?amp=1'],
+    'b23.tv/Abc?p=2': ['b23.tv/Abc?share_medium=android&p=2&ts=1'],
     'bit.ly/Abc': ['www.bit.ly/Abc/'],
     'www.bilibili.com/video/BV1abc?p=2': [
       'www.bilibili.com/video/BV1abc?p=2&vd_source=a&spm_id_from=b',
@@ -212,6 +214,7 @@ describeWithEachUrlImplementation(() => {
 
   test.each([
     'https://www.google.co.uk/url?sa=t&q=&url=',
+    'https://news.google.com/url?url=',
     'https://lm.facebook.com/l.php?u=',
     'https://l.instagram.com/?u=',
     'https://l.messenger.com/l.php?u=',

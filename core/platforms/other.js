@@ -32,7 +32,8 @@ function identifyAddress(url, site) {
   const origin = getCanonicalOrigin(url, site);
   if (site?.shortLinkPattern?.test(path)) return { type: 'short-link', address: origin + path };
   if (site?.videoPathPattern?.test(path)) {
-    return { type: 'page', address: origin + path.replace(site.videoPathPattern, site.videoPath) };
+    const videoPath = path.replace(site.videoPathPattern, site.videoPath);
+    return { type: 'page', address: origin + videoPath, hasVideoPath: true };
   }
   // An unknown site may not serve https, or the same path without its trailing slash.
   return { type: 'page', address: origin + url.pathname };
@@ -40,7 +41,9 @@ function identifyAddress(url, site) {
 
 function getContentFragment(url) {
   const [fragment] = url.hash.split(':~:');
-  return IGNORED_FRAGMENT_PATTERN.test(fragment) ? '' : fragment;
+  // A client-side route has a query of its own, where appended trackers end up.
+  const route = fragment.replace(/\?.*/, (search) => getUntrackedQuery({ search }));
+  return IGNORED_FRAGMENT_PATTERN.test(route) ? '' : route;
 }
 
 /** @type {import('./registry.js').Platform} */
@@ -53,9 +56,9 @@ export const other = {
 
   identifyResource(url) {
     const site = findSite(url);
-    const { type, address } = identifyAddress(url, site);
+    const { address, ...resource } = identifyAddress(url, site);
     const query = getUntrackedQuery(url, site?.trackingParameters);
-    return { type, canonicalUrl: address + query + getContentFragment(url) };
+    return { ...resource, canonicalUrl: address + query + getContentFragment(url) };
   },
 
   getOembedUrl({ targetUrl, type, canonicalUrl }) {

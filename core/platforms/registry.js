@@ -15,6 +15,7 @@ import { youtube } from './youtube.js';
  *   that the platform does not recognize.
  * @property {string} canonicalUrl
  * @property {string} [id] Validated id, present only when the resource can be embedded.
+ * @property {boolean} [hasVideoPath] True for a `page` that is a video on a well-known other site.
  */
 
 /** @typedef {Resource & { platform: Platform, targetUrl: URL }} Link */

@@ -12,13 +12,17 @@ import { findDomain } from './urls.js';
  * @property {string} [oembedEndpoint]
  */
 
+const BILIBILI_TRACKING_PARAMETERS = `spm_id_from from_spmid spmid vd_source buvid mid up_id plat_id
+  is_story_h5 share_source share_medium share_plat share_session_id share_tag share_from timestamp
+  unique_k bbid ts t`.split(/\s+/);
+
 /** @type {Site[]} */
 const SITES = [
   {
     domain: 'dailymotion.com',
     origin: 'https://www.dailymotion.com',
     aliasSubdomains: ['www', 'touch'],
-    videoPathPattern: /^(?:\/embed)?\/video\/([a-z\d]+)(?:_[\w-]*)?$/i,
+    videoPathPattern: /^(?:\/embed)?\/video\/([a-z\d]+)(?:_[^/]*)?$/i,
     videoPath: '/video/$1',
     trackingParameters: ['start', 'autoplay'],
     oembedEndpoint: 'https://www.dailymotion.com/services/oembed',
@@ -47,9 +51,7 @@ const SITES = [
     aliasSubdomains: ['www', 'm'],
     videoPathPattern: /^\/video\/(\w+)$/,
     videoPath: '/video/$1',
-    trackingParameters: `spm_id_from from_spmid spmid vd_source buvid mid up_id plat_id is_story_h5
-      share_source share_medium share_plat share_session_id share_tag share_from timestamp
-      unique_k bbid ts t`.split(/\s+/),
+    trackingParameters: BILIBILI_TRACKING_PARAMETERS,
   },
   {
     domain: 'nicovideo.jp',
@@ -78,6 +80,7 @@ const SITES = [
   { domain: 'pinterest.com', trackingParameters: ['invite_code', 'sender', 'sfo'] },
   { domain: 'drive.google.com', trackingParameters: ['usp'] },
   { domain: 'netflix.com', trackingParameters: ['trackId', 'trkid', 'tctx'] },
+  { domain: 'b23.tv', trackingParameters: BILIBILI_TRACKING_PARAMETERS },
   { domain: 't.co', trackingParameters: ['amp', 'ssr'] },
 ];
 

@@ -5,7 +5,7 @@ import { findCapture, getHostname, getParameter, getPath } from './urls.js';
 
 /** Each `pattern` matches hostname plus path; `parameters` name where the target URL is. */
 const QUERY_WRAPPERS = [
-  { pattern: /^(?:www\.)?google\.(?:com?\.)?[a-z]{2,3}\/url$/, parameters: ['url', 'q'] },
+  { pattern: /^(?:\w+\.)?google\.(?:com?\.)?[a-z]{2,3}\/url$/, parameters: ['url', 'q'] },
   {
     pattern: /^(?:consent\.google\.(?:com?\.)?[a-z]{2,3}|www\.google\.com\/sorry)\//,
     parameters: ['continue'],
