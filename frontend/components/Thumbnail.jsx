@@ -10,6 +10,8 @@ import { Icon } from './Icon.jsx';
 
 // YouTube pads 16:9 pictures to 4:3 with black bars, so 4:3 is cropped like a wide picture.
 const MIN_CROPPED_ASPECT_RATIO = 1.25;
+// Enlarged, so that the blur's faded edges fall outside the frame.
+const BACKDROP_STYLE = [StyleSheet.absoluteFill, { transform: [{ scale: 1.5 }] }];
 
 /**
  * A 16:9 picture over a placeholder. An upright picture shows whole, over a blurred copy.
@@ -45,7 +47,7 @@ export function Thumbnail({ uri, isLikelyUpright = false, onError, className, ch
           <Icon icon={Clapperboard} tone="muted" size={28} />
         </View>
       )}
-      {uri && isUpright && <Image {...imageProps} blurRadius={12} />}
+      {uri && isUpright && <Image {...imageProps} blurRadius={12} style={BACKDROP_STYLE} />}
       {uri && (
         <Image
           {...imageProps}

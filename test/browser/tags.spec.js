@@ -47,6 +47,16 @@ test.describe('with two tagged videos', () => {
     await expect(app.cards).toHaveText([/Pasta/]);
   });
 
+  test('tapping a tag puts its chip first in the filter row', async ({ app }) => {
+    await app.pressButton('Recipes 1 video');
+    await expect(app.root.getByRole('checkbox')).toHaveText([
+      'Recipes',
+      'Weekend',
+      'Cooking',
+      'Untagged',
+    ]);
+  });
+
   test('typing finds a tag', async ({ app }) => {
     await app.getField('Find a tag').fill('COOK');
     await expect(app.getButton(/videos?$/)).toHaveText([/Cooking/]);

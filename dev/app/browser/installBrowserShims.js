@@ -1,3 +1,5 @@
+import './phoneBehavior.css';
+
 import InterBold from '@tuckreel/frontend/assets/fonts/Inter-Bold.ttf';
 import InterMedium from '@tuckreel/frontend/assets/fonts/Inter-Medium.ttf';
 import InterRegular from '@tuckreel/frontend/assets/fonts/Inter-Regular.ttf';

@@ -68,15 +68,3 @@
 .dev-frame aside textarea::placeholder {
   color: #566378;
 }
-
-/* A browser scrolls a container with hidden overflow to reveal a focused input. A phone does not. */
-[data-testid='themed-root'],
-[role='dialog'] > div > div {
-  overflow: clip !important;
-}
-
-/* On a phone, a covered screen keeps its layout and therefore its scroll position. */
-.dev-frame main div[style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-}
