@@ -37,6 +37,16 @@ test.each([
   expect(parseBackup(text)).toEqual(parseBackup(VALID_TEXT));
 });
 
+test('normalizes a note and an edited title like typed ones', () => {
+  const video = buildBackupVideo('a', {
+    title: 'My\ttitle\u0000',
+    titleEdited: true,
+    note: 'A\r\nB',
+  });
+  const { videos } = parseBackup(buildBackupText({ videos: [video] })).backup.library;
+  expect(videos).toMatchObject([{ title: 'My title', note: 'A\nB' }]);
+});
+
 test('reports an unknown schema version before checking anything else', () => {
   expect(parseBackup('{"schemaVersion":2}').error).toBe('backup_too_new');
 });

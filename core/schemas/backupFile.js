@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readSharedLink } from '../links/index.js';
 import { PLATFORM_IDS } from '../platforms/index.js';
 import { tagInputSchema } from '../tags/tag.js';
+import { normalizeLine, normalizeParagraphs } from '../text/userText.js';
 import { backupEnvelopeSchema } from './backupEnvelope.js';
 
 const idSchema = z.string().min(1).max(64);
@@ -27,7 +28,7 @@ const videoSchema = z
     thumbnailUrl: httpUrlSchema.nullable().default(null),
     authorName: optionalTextSchema,
     // No length limit: merging two duplicates keeps both notes.
-    note: z.string().default(''),
+    note: z.string().overwrite(normalizeParagraphs).default(''),
     language: optionalTextSchema,
     contentType: optionalTextSchema,
     metaStatus: z.enum(['pending', 'ok', 'failed']),
@@ -38,7 +39,8 @@ const videoSchema = z
     const { canonicalUrl, platform } = video.canonicalUrl;
     const showsFetchedTitle = !video.titleEdited && video.metaStatus === 'ok';
     const fetchedTitle = showsFetchedTitle ? video.title : video.fetchedTitle;
-    return { ...video, canonicalUrl, platform, fetchedTitle };
+    const title = video.titleEdited ? normalizeLine(video.title) : video.title;
+    return { ...video, canonicalUrl, platform, title, fetchedTitle };
   });
 
 const tagSchema = tagInputSchema

@@ -15,6 +15,7 @@ const BATCH_SIZE = 2000;
 export async function writeMergedLibrary(transaction, { mergedLibrary, diff, onProgress }) {
   const untitledVideoIds = diff.addedVideos
     .filter((video) => video.metaStatus === 'pending' || video.fetchedTitle === null)
+    .sort((left, right) => left.createdAt - right.createdAt)
     .map((video) => video.id);
   const steps = [
     { writeRows: insertTags, rows: diff.addedTags },
