@@ -1,4 +1,4 @@
-export const RETAINED_BACKUP_COUNT = 5;
+const RETAINED_BACKUP_COUNT = 5;
 
 /** `installId` and `createdAt` identify a backup, however many times it is uploaded. */
 export function isSameBackup(first, second) {

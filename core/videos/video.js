@@ -24,7 +24,7 @@ import { countCharacters, normalizeLine, normalizeParagraphs } from '../text/use
  */
 
 export const MAX_NOTE_LENGTH = 500;
-export const MAX_EDITED_TITLE_LENGTH = 500;
+const MAX_EDITED_TITLE_LENGTH = 500;
 
 export const noteSchema = z
   .string()
