@@ -28,6 +28,7 @@ export function AddLinkSheet({ isOpen, onClose }) {
   }
 
   const submitForm = handleSubmit(({ url }) => {
+    if (saveLink.isPending) return;
     saveLink.mutate(url, {
       onSuccess: resetAndClose,
       onError: (error) => setError('url', { message: describeError(error) }),

@@ -1,3 +1,4 @@
+import { useMappingHelper } from '@shopify/flash-list';
 import clsx from 'clsx';
 import { View } from 'react-native';
 
@@ -11,12 +12,14 @@ const SHORT_NAME_PATTERN = /^[ -~]{1,5}$/;
 
 export function CardTags({ tagIds, maxChipCount }) {
   const tags = useTagsById(tagIds);
+  // Lets a recycled card update its chips instead of mounting new ones.
+  const { getMappingKey } = useMappingHelper();
   return (
     <View className="flex-row items-center gap-0.5">
       <View className="shrink flex-row gap-[3px] overflow-hidden rounded-full">
-        {tags.slice(0, maxChipCount).map((tag) => (
+        {tags.slice(0, maxChipCount).map((tag, index) => (
           <View
-            key={tag.id}
+            key={getMappingKey(tag.id, index)}
             className={clsx(
               'flex-row items-center gap-[3px] rounded-full py-0.5 pl-1 pr-[5px]',
               !SHORT_NAME_PATTERN.test(tag.name) && 'min-w-[44px] shrink',

@@ -9,8 +9,8 @@ import { VideoCell } from './VideoCell.jsx';
 const CONTENT_STYLE = { paddingHorizontal: GRID_GAP / 2, paddingBottom: 80 };
 // Left on, it would keep a newly saved video above the viewport.
 const SCROLL_ANCHORING = { disabled: true };
-// FlashList doubles this in the scroll direction, which keeps more than one row ready.
-const DRAW_DISTANCE = 125;
+// Each search renders every mounted card. FlashList's buffer is twice this: about one row.
+const DRAW_DISTANCE = 100;
 
 const getCellKey = (videoId) => videoId;
 
