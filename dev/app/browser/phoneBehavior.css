@@ -5,7 +5,8 @@
 }
 
 /* On a phone, a covered screen keeps its layout and therefore its scroll position. */
-main div[style*='display: none'] {
+main div[hidden],
+main div[aria-hidden='true']:is([style*='display: none']) {
   display: flex !important;
   visibility: hidden;
 }

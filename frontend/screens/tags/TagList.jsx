@@ -11,6 +11,9 @@ import { TagRow } from '../../components/tags/TagRow.jsx';
 import { Text } from '../../components/Text.jsx';
 import { filterByTag } from '../../store/filterStore.js';
 
+// FlashList's buffer is twice this: about four rows.
+const DRAW_DISTANCE = 110;
+
 const getTagId = (tag) => tag.id;
 
 export function TagList({ tags, sortOrder, onOpenMenu }) {
@@ -48,6 +51,7 @@ export function TagList({ tags, sortOrder, onOpenMenu }) {
         data={sortOrder === 'use' ? sortTagsByUse(matchingTags) : matchingTags}
         renderItem={renderTag}
         keyExtractor={getTagId}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
